@@ -1,0 +1,80 @@
+import { getCrop } from '../catalogue/crops';
+import { shiftMonthForHemisphere, type Hemisphere } from '../climate/climate';
+import type { Plant, PlantChanges } from '../contracts/plants';
+import {
+  addLocalDays,
+  getLaterDate,
+  getMonth,
+  getYear,
+  toLocalDate,
+  type DateRange,
+  type LocalDate,
+} from '../dates/localDate';
+import { getHarvestWindow } from './harvestWindow';
+
+type PlantedCrop = Pick<Plant, 'cropId' | 'variety' | 'plantedOn'>;
+
+/** A living plant occupies its cell and counts against the tier limit. */
+export function isLivingPlant(plant: Pick<Plant, 'status'>): boolean {
+  return plant.status === 'planned' || plant.status === 'growing';
+}
+
+/** A variety in the catalogue overrides the crop's figure. */
+export function getDaysToMaturity(plant: Pick<Plant, 'cropId' | 'variety'>): number {
+  const crop = getCrop(plant.cropId);
+  const varietyName = plant.variety.toLowerCase();
+  return (
+    crop.varieties.find(({ name }) => name.toLowerCase() === varietyName)?.daysToMaturity ??
+    crop.daysToMaturity
+  );
+}
+
+export function isCropDormant(cropId: string, date: LocalDate, hemisphere: Hemisphere): boolean {
+  return getCrop(cropId).dormantMonths.includes(shiftMonthForHemisphere(getMonth(date), hemisphere));
+}
+
+/** Returns the first run of `monthCount` months from `firstMonth` that ends on or after `earliestDate`. */
+function getYearlyWindow(firstMonth: number, monthCount: number, earliestDate: LocalDate): DateRange {
+  for (let year = getYear(earliestDate) - 1; ; year++) {
+    const endDate = toLocalDate(new Date(year, firstMonth - 1 + monthCount, 0));
+    if (endDate >= earliestDate)
+      return { startDate: toLocalDate(new Date(year, firstMonth - 1, 1)), endDate };
+  }
+}
+
+/**
+ * Returns null while the plant is planned. For a perennial, returns its current or next run of
+ * harvest months, starting no earlier than its first maturity.
+ */
+export function getPlantHarvestWindow(
+  plant: PlantedCrop,
+  today: LocalDate,
+  hemisphere: Hemisphere,
+): DateRange | null {
+  if (plant.plantedOn === null) return null;
+  const { harvestMonths } = getCrop(plant.cropId);
+  const [firstMonth] = harvestMonths;
+  if (firstMonth === undefined) return getHarvestWindow(plant.plantedOn, getDaysToMaturity(plant));
+
+  const maturityDate = addLocalDays(plant.plantedOn, getDaysToMaturity(plant));
+  const { startDate, endDate } = getYearlyWindow(
+    shiftMonthForHemisphere(firstMonth, hemisphere),
+    harvestMonths.length,
+    getLaterDate(today, maturityDate),
+  );
+  return { startDate: getLaterDate(startDate, maturityDate), endDate };
+}
+
+/** Returns `plant` with `changes`, keeping `status`, `plantedOn` and `endedOn` consistent. */
+export function applyPlantChanges(plant: Plant, changes: PlantChanges, today: LocalDate): Plant {
+  const status =
+    changes.status ?? (plant.status === 'planned' && changes.plantedOn ? 'growing' : plant.status);
+  const defaultPlantedOn = status === 'removed' ? null : today;
+  return {
+    ...plant,
+    status,
+    variety: changes.variety ?? plant.variety,
+    plantedOn: status === 'planned' ? null : (changes.plantedOn ?? plant.plantedOn ?? defaultPlantedOn),
+    endedOn: isLivingPlant({ status }) ? null : (plant.endedOn ?? today),
+  };
+}

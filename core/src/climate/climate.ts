@@ -1,0 +1,20 @@
+import type { Climate } from '../contracts/climate';
+import type { User } from '../contracts/users';
+
+export type Hemisphere = 'north' | 'south';
+
+export function getHemisphere(lat: number): Hemisphere {
+  return lat < 0 ? 'south' : 'north';
+}
+
+/** Converts a month (1 to 12) between the northern calendar, which the catalogue uses, and `hemisphere`. */
+export function shiftMonthForHemisphere(month: number, hemisphere: Hemisphere): number {
+  return hemisphere === 'north' ? month : ((month + 5) % 12) + 1;
+}
+
+/** Returns null until onboarding has set the user's location. */
+export function getUserClimate(user: Pick<User, keyof Climate>): Climate | null {
+  const { zone, lat, lon, timeZone, lastFrostDate, firstFrostDate, monthlyNormals } = user;
+  if (zone === null || lat === null || lon === null || monthlyNormals === null) return null;
+  return { zone, lat, lon, timeZone, lastFrostDate, firstFrostDate, monthlyNormals };
+}

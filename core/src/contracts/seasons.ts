@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { idSchema, localDateSchema } from './primitives';
+
+export const SEASON_STATUSES = ['planned', 'active', 'closed'] as const;
+
+export const seasonSchema = z.object({
+  id: idSchema,
+  userId: idSchema,
+  name: z.string(),
+  startDate: localDateSchema,
+  endDate: localDateSchema.nullable(),
+  status: z.enum(SEASON_STATUSES),
+  summary: z.string().nullable(),
+});
+
+export type Season = z.infer<typeof seasonSchema>;

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { alertSchema } from './alerts';
+import { bedSchema } from './beds';
+import { careTaskSchema } from './care';
+import { forecastSchema } from './forecast';
+import { journeyProgressSchema } from './journey';
+import { seasonSchema } from './seasons';
+import { userSchema } from './users';
+
+/** The response of `GET /today`: the current state of one account, without its histories. */
+export const snapshotSchema = z.object({
+  user: userSchema,
+  journey: journeyProgressSchema,
+  /** Newest first. */
+  seasons: z.array(seasonSchema),
+  beds: z.array(bedSchema),
+  careTasks: z.array(careTaskSchema),
+  /** Pending and sent alerts. */
+  alerts: z.array(alertSchema),
+  /** Null when weather data is unavailable. */
+  forecast: forecastSchema.nullable(),
+  /** The most recently changed XP ledger rows. They show whether `user.xp` already includes a queued write. */
+  recentXpEntries: z.array(z.object({ sourceKey: z.string(), amount: z.int() })),
+});
+
+export type Snapshot = z.infer<typeof snapshotSchema>;

@@ -1,0 +1,23 @@
+import { format } from 'date-fns/format';
+import { parseLocalDate, type LocalDate } from './localDate';
+
+type NameLength = 'short' | 'long';
+
+/** Returns "25 Jun". */
+export function formatDate(date: LocalDate): string {
+  return format(parseLocalDate(date), 'd MMM');
+}
+
+/** Returns "28 Apr" for `04-28`. */
+export function formatMonthDay(monthDay: string): string {
+  return formatDate(`2000-${monthDay}`);
+}
+
+export function formatWeekday(date: LocalDate, length: NameLength = 'long'): string {
+  return format(parseLocalDate(date), length === 'long' ? 'EEEE' : 'EEE');
+}
+
+/** `month` runs from 1 to 12. */
+export function formatMonth(month: number, length: NameLength = 'long'): string {
+  return format(new Date(2000, month - 1), length === 'long' ? 'MMMM' : 'MMM');
+}

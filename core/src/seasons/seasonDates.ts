@@ -1,0 +1,45 @@
+import { getHemisphere, type Hemisphere } from '../climate/climate';
+import type { Climate } from '../contracts/climate';
+import type { Season } from '../contracts/seasons';
+import { addLocalDays, getMonth, getYear, type DateRange, type LocalDate } from '../dates/localDate';
+
+const FIRST_MONTH_OF_SOUTHERN_SEASON = 7;
+const DAYS_FROM_SEASON_START_TO_LAST_FROST = 56;
+const FIRST_MONTH_DAY = { north: '01-01', south: '07-01' } as const;
+const UNBOUNDED_RANGE: DateRange = { startDate: '1900-01-01', endDate: '2999-12-31' };
+
+/** Returns the year in which the gardening year around `date` began. */
+function getSeasonYear(date: LocalDate, hemisphere: Hemisphere): number {
+  return hemisphere === 'south' && getMonth(date) < FIRST_MONTH_OF_SOUTHERN_SEASON
+    ? getYear(date) - 1
+    : getYear(date);
+}
+
+/** Returns "2027" in the north and "2027–28" in the south, where summer crosses New Year. */
+export function getSeasonName(startDate: LocalDate, hemisphere: Hemisphere): string {
+  const year = getSeasonYear(startDate, hemisphere);
+  return hemisphere === 'north' ? String(year) : `${year}–${String(year + 1).slice(2)}`;
+}
+
+/** Returns the start of indoor sowing in the next gardening year, or that year's first day if it is later. */
+export function getNextSeasonStartDate(
+  climate: Pick<Climate, 'lat' | 'lastFrostDate'>,
+  today: LocalDate,
+): LocalDate {
+  const hemisphere = getHemisphere(climate.lat);
+  const year = getSeasonYear(today, hemisphere) + 1;
+  const firstDate = `${year}-${FIRST_MONTH_DAY[hemisphere]}`;
+  if (climate.lastFrostDate === null) return firstDate;
+  const sowingDate = addLocalDays(`${year}-${climate.lastFrostDate}`, -DAYS_FROM_SEASON_START_TO_LAST_FROST);
+  const isInFirstHalfYear = sowingDate >= firstDate && sowingDate < addLocalDays(firstDate, 183);
+  return isInFirstHalfYear ? sowingDate : firstDate;
+}
+
+/** Returns the dates whose records belong to `season`. The earliest season also holds back-dated records. */
+export function getSeasonDateRange(season: Season, allSeasons: readonly Season[]): DateRange {
+  const isEarliest = allSeasons.every(({ startDate }) => startDate >= season.startDate);
+  return {
+    startDate: isEarliest ? UNBOUNDED_RANGE.startDate : season.startDate,
+    endDate: season.endDate ?? UNBOUNDED_RANGE.endDate,
+  };
+}
