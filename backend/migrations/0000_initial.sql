@@ -1,0 +1,210 @@
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"target_id" text NOT NULL,
+	"occurrence" text NOT NULL,
+	"plant_ids" jsonb NOT NULL,
+	"title" text NOT NULL,
+	"message" text NOT NULL,
+	"due_at" timestamp(3) with time zone NOT NULL,
+	"state" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "forecasts" (
+	"cell_key" text PRIMARY KEY NOT NULL,
+	"fetched_at" timestamp(3) with time zone NOT NULL,
+	"days" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"previous_token_hash" text,
+	"expires_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email" text PRIMARY KEY NOT NULL,
+	"code_hash" text,
+	"expires_at" timestamp(3) with time zone NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"window_started_at" timestamp(3) with time zone NOT NULL,
+	"request_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "care_logs" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"bed_id" uuid NOT NULL,
+	"plant_id" uuid,
+	"type" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"note" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "care_tasks" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"bed_id" uuid NOT NULL,
+	"plant_id" uuid,
+	"type" text NOT NULL,
+	"interval_days" integer NOT NULL,
+	"created_on" date NOT NULL,
+	"snoozed_until" date,
+	"recent_logs" jsonb DEFAULT '[]'::jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "harvests" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plant_id" uuid NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"weight_g" integer NOT NULL,
+	"count" integer NOT NULL,
+	"note" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "beds" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"season_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"width_cells" integer NOT NULL,
+	"length_cells" integer NOT NULL,
+	"sun_class" text NOT NULL,
+	"version" integer NOT NULL,
+	"last_watered_on" date,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted_on" date
+);
+--> statement-breakpoint
+CREATE TABLE "plants" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"bed_id" uuid NOT NULL,
+	"crop_id" text NOT NULL,
+	"variety" text DEFAULT '' NOT NULL,
+	"cell_x" integer NOT NULL,
+	"cell_y" integer NOT NULL,
+	"status" text DEFAULT 'planned' NOT NULL,
+	"planted_on" date,
+	"ended_on" date,
+	"last_fed_on" date,
+	"last_harvest_on" date,
+	"last_photo_on" date,
+	"health_score" integer
+);
+--> statement-breakpoint
+CREATE TABLE "seasons" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date,
+	"status" text NOT NULL,
+	"summary" text
+);
+--> statement-breakpoint
+CREATE TABLE "journeys" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"step" integer NOT NULL,
+	"step_state" jsonb NOT NULL,
+	"completed_at" timestamp(3) with time zone,
+	"spot" jsonb,
+	"bed_id" uuid
+);
+--> statement-breakpoint
+CREATE TABLE "media_files" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text DEFAULT '' NOT NULL,
+	"tier" text DEFAULT 'free' NOT NULL,
+	"units" text DEFAULT 'metric' NOT NULL,
+	"muted_alert_types" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"zone" text,
+	"lat" double precision,
+	"lon" double precision,
+	"forecast_cell_key" text GENERATED ALWAYS AS (round(lat * 10)::int::text || ',' || round(lon * 10)::int::text) STORED,
+	"place_name" text DEFAULT '' NOT NULL,
+	"time_zone" text DEFAULT 'UTC' NOT NULL,
+	"last_frost_date" text,
+	"first_frost_date" text,
+	"has_custom_frost_dates" boolean DEFAULT false NOT NULL,
+	"monthly_normals" jsonb,
+	"xp" integer DEFAULT 0 NOT NULL,
+	"streak" integer DEFAULT 0 NOT NULL,
+	"freezes" integer DEFAULT 0 NOT NULL,
+	"last_active_on" date,
+	"last_check_in" date,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deleted_at" timestamp(3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "active_days" (
+	"user_id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	"activity_count" integer NOT NULL,
+	CONSTRAINT "active_days_user_id_local_date_pk" PRIMARY KEY("user_id","local_date")
+);
+--> statement-breakpoint
+CREATE TABLE "xp_entries" (
+	"user_id" uuid NOT NULL,
+	"source_key" text NOT NULL,
+	"amount" integer NOT NULL,
+	"local_date" date NOT NULL,
+	"revision" bigserial NOT NULL,
+	CONSTRAINT "xp_entries_user_id_source_key_pk" PRIMARY KEY("user_id","source_key")
+);
+--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_bed_id_beds_id_fk" FOREIGN KEY ("bed_id") REFERENCES "public"."beds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_tasks" ADD CONSTRAINT "care_tasks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_tasks" ADD CONSTRAINT "care_tasks_bed_id_beds_id_fk" FOREIGN KEY ("bed_id") REFERENCES "public"."beds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "care_tasks" ADD CONSTRAINT "care_tasks_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvests" ADD CONSTRAINT "harvests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "harvests" ADD CONSTRAINT "harvests_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "beds" ADD CONSTRAINT "beds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "beds" ADD CONSTRAINT "beds_season_id_seasons_id_fk" FOREIGN KEY ("season_id") REFERENCES "public"."seasons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plants" ADD CONSTRAINT "plants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plants" ADD CONSTRAINT "plants_bed_id_beds_id_fk" FOREIGN KEY ("bed_id") REFERENCES "public"."beds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "seasons" ADD CONSTRAINT "seasons_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "journeys" ADD CONSTRAINT "journeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "active_days" ADD CONSTRAINT "active_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "xp_entries" ADD CONSTRAINT "xp_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_user_id_type_target_id_occurrence_index" ON "alerts" USING btree ("user_id","type","target_id","occurrence");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
+CREATE INDEX "sessions_previous_token_hash_index" ON "sessions" USING btree ("previous_token_hash");--> statement-breakpoint
+CREATE INDEX "care_logs_user_id_at_id_index" ON "care_logs" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "care_logs_user_id_local_date_index" ON "care_logs" USING btree ("user_id","local_date");--> statement-breakpoint
+CREATE INDEX "care_logs_bed_id_type_local_date_index" ON "care_logs" USING btree ("bed_id","type","local_date");--> statement-breakpoint
+CREATE INDEX "care_logs_bed_id_type_plant_id_local_date_index" ON "care_logs" USING btree ("bed_id","type","plant_id","local_date");--> statement-breakpoint
+CREATE INDEX "care_logs_plant_id_at_index" ON "care_logs" USING btree ("plant_id","at");--> statement-breakpoint
+CREATE INDEX "care_tasks_user_id_index" ON "care_tasks" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "care_tasks_bed_id_index" ON "care_tasks" USING btree ("bed_id");--> statement-breakpoint
+CREATE INDEX "care_tasks_plant_id_index" ON "care_tasks" USING btree ("plant_id");--> statement-breakpoint
+CREATE INDEX "harvests_user_id_at_id_index" ON "harvests" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "harvests_plant_id_at_index" ON "harvests" USING btree ("plant_id","at");--> statement-breakpoint
+CREATE INDEX "beds_user_id_index" ON "beds" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "beds_season_id_index" ON "beds" USING btree ("season_id");--> statement-breakpoint
+CREATE INDEX "plants_user_id_index" ON "plants" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "plants_bed_id_ended_on_index" ON "plants" USING btree ("bed_id","ended_on");--> statement-breakpoint
+CREATE INDEX "seasons_user_id_index" ON "seasons" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "seasons_user_id_status_index" ON "seasons" USING btree ("user_id","status") WHERE status <> 'closed';--> statement-breakpoint
+CREATE INDEX "media_files_user_id_index" ON "media_files" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "xp_entries_user_id_revision_index" ON "xp_entries" USING btree ("user_id","revision");

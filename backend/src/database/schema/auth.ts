@@ -1,0 +1,26 @@
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instant } from './columns';
+import { createOwnerColumn } from './users';
+
+/** One row per address: its latest code and its rate limit window. */
+export const signInCodes = pgTable('sign_in_codes', {
+  email: text().primaryKey(),
+  /** Null once the code has been used. */
+  codeHash: text(),
+  expiresAt: instant().notNull(),
+  attemptCount: integer().notNull(),
+  windowStartedAt: instant().notNull(),
+  requestCount: integer().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: createOwnerColumn(),
+    tokenHash: text().notNull(),
+    previousTokenHash: text(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.tokenHash), index().on(table.previousTokenHash)],
+);

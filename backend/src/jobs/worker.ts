@@ -1,0 +1,31 @@
+import { parseCronItems, run, type Runner, type RunnerOptions } from 'graphile-worker';
+import type { Dependencies } from '../dependencies';
+import { ACCOUNT_JOBS } from '../modules/account/accountJobs';
+import { ALERT_JOBS } from '../modules/alerts/alertJobs';
+import { MEDIA_JOBS } from '../modules/media/mediaJobs';
+import { createWorkerLogger } from './workerLogger';
+
+const JOBS = [...ACCOUNT_JOBS, ...ALERT_JOBS, ...MEDIA_JOBS];
+const CONCURRENT_JOB_COUNT = 4;
+
+export function getWorkerOptions(dependencies: Dependencies): RunnerOptions {
+  return {
+    pgPool: dependencies.database.$client,
+    logger: createWorkerLogger(dependencies.logger),
+    noHandleSignals: true,
+    taskList: Object.fromEntries(
+      JOBS.map((job) => [job.name, (payload: unknown) => job.runJob(payload, dependencies)]),
+    ),
+  };
+}
+
+export function startWorker(dependencies: Dependencies): Promise<Runner> {
+  const cronItems = JOBS.flatMap(({ name, schedule }) =>
+    schedule ? [{ task: name, match: schedule, options: { jobKey: name, backfillPeriod: 0 } }] : [],
+  );
+  return run({
+    ...getWorkerOptions(dependencies),
+    concurrency: CONCURRENT_JOB_COUNT,
+    parsedCronItems: parseCronItems(cronItems),
+  });
+}

@@ -1,0 +1,4 @@
+import type { Job } from '../../jobs/job';
+
+// SCAFFOLD
+export const ALERT_JOBS: Job[] = [];

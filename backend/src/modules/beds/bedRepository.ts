@@ -1,0 +1,74 @@
+import type { Bed } from '@plotling/core/contracts/beds';
+import type { LocalDate } from '@plotling/core/dates/localDate';
+import { and, asc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../database/connection';
+import { beds, plants } from '../../database/schema';
+
+export type BedRow = typeof beds.$inferSelect;
+
+/** Relational query options that order beds and attach their living plants. */
+export const BEDS_WITH_PLANTS = {
+  orderBy: [asc(beds.createdAt), asc(beds.id)],
+  with: { plants: { where: isNull(plants.endedOn), orderBy: [asc(plants.cellY), asc(plants.cellX)] } },
+};
+
+function matchCurrentBeds(userId: string): SQL | undefined {
+  return and(eq(beds.userId, userId), isNull(beds.deletedOn));
+}
+
+export function findBeds(database: Database, userId: string): Promise<Bed[]> {
+  return database.query.beds.findMany({ where: matchCurrentBeds(userId), ...BEDS_WITH_PLANTS });
+}
+
+export function findBed(database: Database, userId: string, bedId: string): Promise<Bed | undefined> {
+  return database.query.beds.findFirst({
+    where: and(matchCurrentBeds(userId), eq(beds.id, bedId)),
+    ...BEDS_WITH_PLANTS,
+  });
+}
+
+/** Also finds a deleted bed. */
+export async function findBedRow(
+  database: Database,
+  userId: string,
+  bedId: string,
+): Promise<BedRow | undefined> {
+  const [bed] = await database
+    .select()
+    .from(beds)
+    .where(and(eq(beds.userId, userId), eq(beds.id, bedId)));
+  return bed;
+}
+
+export async function countBeds(database: Database, userId: string): Promise<number> {
+  return database.$count(beds, matchCurrentBeds(userId));
+}
+
+/** Returns undefined when `bed.id` belongs to a deleted bed or to another user. */
+export async function upsertBed(
+  database: Database,
+  bed: typeof beds.$inferInsert,
+): Promise<BedRow | undefined> {
+  const { name, widthCells, lengthCells, sunClass, version } = bed;
+  const [storedBed] = await database
+    .insert(beds)
+    .values(bed)
+    .onConflictDoUpdate({
+      target: beds.id,
+      set: { name, widthCells, lengthCells, sunClass, version },
+      setWhere: matchCurrentBeds(bed.userId),
+    })
+    .returning();
+  return storedBed;
+}
+
+export async function incrementBedVersion(database: Database, bedId: string): Promise<void> {
+  await database
+    .update(beds)
+    .set({ version: sql`${beds.version} + 1` })
+    .where(eq(beds.id, bedId));
+}
+
+export async function markBedDeleted(database: Database, bedId: string, deletedOn: LocalDate): Promise<void> {
+  await database.update(beds).set({ deletedOn }).where(eq(beds.id, bedId));
+}

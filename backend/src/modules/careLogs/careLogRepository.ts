@@ -1,0 +1,76 @@
+import type { CareLog, CareLogQuery } from '@plotling/core/contracts/care';
+import type { Plant } from '@plotling/core/contracts/plants';
+import { and, desc, eq, gte, isNull, lte, or, type SQL } from 'drizzle-orm';
+import type { Database } from '../../database/connection';
+import { getPageCondition } from '../../database/rows';
+import { careLogs } from '../../database/schema';
+
+function matchPlantLogs({ id, bedId, plantedOn, endedOn }: Plant): SQL | undefined {
+  if (plantedOn === null) return eq(careLogs.plantId, id);
+  return or(
+    eq(careLogs.plantId, id),
+    and(
+      eq(careLogs.bedId, bedId),
+      isNull(careLogs.plantId),
+      gte(careLogs.localDate, plantedOn),
+      endedOn ? lte(careLogs.localDate, endedOn) : undefined,
+    ),
+  );
+}
+
+function matchCareLog(userId: string, careLogId: string): SQL | undefined {
+  return and(eq(careLogs.userId, userId), eq(careLogs.id, careLogId));
+}
+
+export function findCareLogs(
+  database: Database,
+  userId: string,
+  query: CareLogQuery,
+  plant: Plant | undefined,
+): Promise<CareLog[]> {
+  return database
+    .select()
+    .from(careLogs)
+    .where(
+      and(
+        eq(careLogs.userId, userId),
+        query.bedId ? eq(careLogs.bedId, query.bedId) : undefined,
+        plant && matchPlantLogs(plant),
+        getPageCondition(careLogs, query),
+      ),
+    )
+    .orderBy(desc(careLogs.at), desc(careLogs.id))
+    .limit(query.limit);
+}
+
+export async function findCareLog(
+  database: Database,
+  userId: string,
+  careLogId: string,
+): Promise<CareLog | undefined> {
+  const [careLog] = await database.select().from(careLogs).where(matchCareLog(userId, careLogId));
+  return careLog;
+}
+
+/** Returns undefined when `careLog.id` is taken. */
+export async function insertCareLog(
+  database: Database,
+  userId: string,
+  careLog: CareLog,
+): Promise<CareLog | undefined> {
+  const [storedLog] = await database
+    .insert(careLogs)
+    .values({ ...careLog, userId })
+    .onConflictDoNothing()
+    .returning();
+  return storedLog;
+}
+
+export async function deleteCareLogRow(
+  database: Database,
+  userId: string,
+  careLogId: string,
+): Promise<CareLog | undefined> {
+  const [careLog] = await database.delete(careLogs).where(matchCareLog(userId, careLogId)).returning();
+  return careLog;
+}

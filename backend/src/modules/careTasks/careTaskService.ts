@@ -1,0 +1,46 @@
+import type { CareTask, CareTaskChanges, CareTaskInput } from '@plotling/core/contracts/care';
+import type { Dependencies } from '../../dependencies';
+import { ApiError, requireRecord } from '../../http/apiError';
+import { findBed } from '../beds/bedRepository';
+import { refreshTaskLogs } from '../careLogs/careSummaryRepository';
+import { publishGardenEvent } from '../events/publishGardenEvent';
+import type { UserRow } from '../users/userRepository';
+import { runUserTransaction } from '../users/userTransaction';
+import { deleteBedTasks, findBedTasks, updateTaskRow, upsertTasks } from './careTaskRepository';
+
+/** Replaces the routine of a bed. A task whose plant has left the bed is dropped, because the write may have been queued. */
+export function saveRoutine(
+  user: UserRow,
+  bedId: string,
+  inputs: CareTaskInput[],
+  dependencies: Dependencies,
+): Promise<CareTask[]> {
+  return runUserTransaction(user, dependencies, async (transaction) => {
+    const { database, today } = transaction;
+    const bed = requireRecord(await findBed(database, user.id, bedId), 'Bed', bedId);
+    const tasks = inputs
+      .filter(({ plantId }) => plantId === null || bed.plants.some(({ id }) => id === plantId))
+      .map((input) => ({ ...input, userId: user.id, bedId, createdOn: today }));
+
+    await deleteBedTasks(
+      database,
+      bedId,
+      tasks.map(({ id }) => id),
+    );
+    if ((await upsertTasks(database, tasks)) !== tasks.length) {
+      throw new ApiError('conflict', 'tasks holds the id of a task in another bed');
+    }
+    await refreshTaskLogs(database, { bedId, plantId: null });
+    await publishGardenEvent(transaction, { type: 'routineSaved', bedId });
+    return findBedTasks(database, bedId);
+  });
+}
+
+export async function updateCareTask(
+  user: UserRow,
+  taskId: string,
+  changes: CareTaskChanges,
+  { database }: Dependencies,
+): Promise<CareTask> {
+  return requireRecord(await updateTaskRow(database, user.id, taskId, changes), 'Care task', taskId);
+}

@@ -1,0 +1,5 @@
+import type { Dependencies } from '../../dependencies';
+import type { HttpServer } from '../../http/httpServer';
+
+// SCAFFOLD
+export function registerExportRoutes(_app: HttpServer, _dependencies: Dependencies): void {}

@@ -1,0 +1,31 @@
+import type { LocalDate } from '@plotling/core/dates/localDate';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import type { Database } from '../../database/connection';
+import { getSingleRow } from '../../database/rows';
+import { activeDays } from '../../database/schema';
+
+/** Returns the day's new count. */
+export async function adjustActivityCount(
+  database: Database,
+  userId: string,
+  localDate: LocalDate,
+  increment: 1 | -1,
+): Promise<number> {
+  const rows = await database
+    .insert(activeDays)
+    .values({ userId, localDate, activityCount: increment })
+    .onConflictDoUpdate({
+      target: [activeDays.userId, activeDays.localDate],
+      set: { activityCount: sql`${activeDays.activityCount} + ${increment}` },
+    })
+    .returning();
+  return getSingleRow(rows).activityCount;
+}
+
+export async function findActiveDates(database: Database, userId: string): Promise<LocalDate[]> {
+  const rows = await database
+    .select({ localDate: activeDays.localDate })
+    .from(activeDays)
+    .where(and(eq(activeDays.userId, userId), gt(activeDays.activityCount, 0)));
+  return rows.map(({ localDate }) => localDate);
+}

@@ -1,0 +1,15 @@
+import { userChangesSchema, userSchema } from '@plotling/core/contracts/users';
+import type { Dependencies } from '../../dependencies';
+import type { HttpServer } from '../../http/httpServer';
+import { updateProfile } from './profileService';
+import { toUser } from './toUser';
+
+export function registerUserRoutes(app: HttpServer, dependencies: Dependencies): void {
+  app.get('/me', { schema: { response: { 200: userSchema } } }, (request) =>
+    toUser(request.user, dependencies.clock.getNow()),
+  );
+
+  app.patch('/me', { schema: { body: userChangesSchema, response: { 200: userSchema } } }, (request) =>
+    updateProfile(request.user, request.body, dependencies),
+  );
+}

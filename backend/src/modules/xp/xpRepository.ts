@@ -1,0 +1,38 @@
+import type { LocalDate } from '@plotling/core/dates/localDate';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import type { Database } from '../../database/connection';
+import { xpEntries } from '../../database/schema';
+
+export interface XpEntry {
+  sourceKey: string;
+  amount: number;
+  localDate: LocalDate;
+}
+
+function matchEntry(userId: string, sourceKey: string): SQL | undefined {
+  return and(eq(xpEntries.userId, userId), eq(xpEntries.sourceKey, sourceKey));
+}
+
+export async function insertXpEntry(database: Database, userId: string, entry: XpEntry): Promise<boolean> {
+  const { rowCount } = await database
+    .insert(xpEntries)
+    .values({ ...entry, userId })
+    .onConflictDoNothing();
+  return rowCount === 1;
+}
+
+export async function findXpEntry(
+  database: Database,
+  userId: string,
+  sourceKey: string,
+): Promise<XpEntry | undefined> {
+  const [entry] = await database.select().from(xpEntries).where(matchEntry(userId, sourceKey));
+  return entry;
+}
+
+export async function clearXpEntry(database: Database, userId: string, sourceKey: string): Promise<void> {
+  await database
+    .update(xpEntries)
+    .set({ amount: 0, revision: sql`default` })
+    .where(matchEntry(userId, sourceKey));
+}

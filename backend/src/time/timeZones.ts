@@ -1,0 +1,34 @@
+import type { LocalDate } from '@plotling/core/dates/localDate';
+import { HOUR_MS } from './clock';
+
+const formatByTimeZone = new Map<string, Intl.DateTimeFormat>();
+
+/** Returns `YYYY-MM-DD HH:mm:ss`, which is the Swedish locale's format. */
+function formatWallClock(instant: Date, timeZone: string): string {
+  let format = formatByTimeZone.get(timeZone);
+  if (!format) {
+    format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
+    formatByTimeZone.set(timeZone, format);
+  }
+  return format.format(instant);
+}
+
+function getUtcOffsetMs(timestamp: number, timeZone: string): number {
+  return Date.parse(`${formatWallClock(new Date(timestamp), timeZone).replace(' ', 'T')}Z`) - timestamp;
+}
+
+export function getZonedDate(instant: Date, timeZone: string): LocalDate {
+  return formatWallClock(instant, timeZone).slice(0, 10);
+}
+
+export function getZonedHour(instant: Date, timeZone: string): number {
+  return Number(formatWallClock(instant, timeZone).slice(11, 13));
+}
+
+/** Returns the instant at which clocks in `timeZone` show `hour` on `date`. */
+export function getZonedInstant(date: LocalDate, hour: number, timeZone: string): Date {
+  const wallClockMs = Date.parse(date) + hour * HOUR_MS;
+  // The second lookup corrects an estimate that falls on the other side of a DST change.
+  const estimateMs = wallClockMs - getUtcOffsetMs(wallClockMs, timeZone);
+  return new Date(wallClockMs - getUtcOffsetMs(estimateMs, timeZone));
+}
