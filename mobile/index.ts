@@ -1,0 +1,11 @@
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { App } from './src/App';
+import { createDeviceServices } from './src/device/adapters/createDeviceServices';
+import { definePushCollectionTask } from './src/device/adapters/pushCollectionTask';
+
+const services = createDeviceServices();
+
+// The operating system can start this task without mounting React, so it is defined at module scope.
+definePushCollectionTask(services);
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,41 @@
+import type { Bed, BedInput } from '@plotling/core/contracts/beds';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useAccount } from '../hooks/useAccount';
+import { useRuntime } from '../hooks/useRuntime';
+import { updateSnapshot } from './snapshot';
+
+function upsertBed(beds: Bed[], savedBed: Bed): Bed[] {
+  return beds.some(({ id }) => id === savedBed.id)
+    ? beds.map((bed) => (bed.id === savedBed.id ? savedBed : bed))
+    : [...beds, savedBed];
+}
+
+/** Saving needs a connection, because the server checks the bed's version and the tier limits. */
+export function useSaveBedMutation(): UseMutationResult<Bed, Error, { bedId: string; input: BedInput }> {
+  const { apiClient } = useRuntime();
+  const { writeQueue } = useAccount();
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn({ bedId, input }) {
+      // A queued plant removal changes the version on which `input` is based.
+      await writeQueue.flushEntries();
+      return (await apiClient.put<Bed>(`/beds/${bedId}`, input)).data;
+    },
+    onSuccess: (savedBed) =>
+      updateSnapshot(queryClient, (snapshot) => ({ ...snapshot, beds: upsertBed(snapshot.beds, savedBed) })),
+  });
+}
+
+export function useDeleteBedMutation(): UseMutationResult<unknown, Error, string> {
+  const { apiClient } = useRuntime();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (bedId) => apiClient.delete(`/beds/${bedId}`),
+    onSuccess: (_response, bedId) =>
+      updateSnapshot(queryClient, (snapshot) => ({
+        ...snapshot,
+        beds: snapshot.beds.filter(({ id }) => id !== bedId),
+        careTasks: snapshot.careTasks.filter((task) => task.bedId !== bedId),
+      })),
+  });
+}

@@ -1,0 +1,82 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSubscribe,
+  type PersistedClient,
+} from '@tanstack/query-persist-client-core';
+import { QueryClient } from '@tanstack/react-query';
+import type { KeyValueStorage } from '../store/storage';
+import { isTransientError } from './apiErrors';
+
+/** Increment when a persisted response changes shape. Caches with another version are discarded. */
+const CACHE_FORMAT_VERSION = '1';
+
+/** Android cannot read an AsyncStorage row above about 2 MB. */
+const MAXIMUM_CACHE_BYTES = 1_500_000;
+const STALE_TIME_MS = 30_000;
+
+/** The `meta` of a query that is kept on disk. Higher priorities are kept first when space runs out. */
+export const PERSISTED = { persistPriority: 1 };
+export const ALWAYS_PERSISTED = { persistPriority: 2 };
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { persistPriority: number };
+  }
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount < 1 && isTransientError(error),
+      },
+      // Offline, a mutation fails at once. Writes that can wait use the sync queue.
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Keeps the queries that fit into one storage row, by priority and then by recency. */
+function serialiseCache(cache: PersistedClient): string {
+  const candidates = [...cache.clientState.queries].sort(
+    (first, second) =>
+      (second.meta?.persistPriority ?? 0) - (first.meta?.persistPriority ?? 0) ||
+      second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  const queries = [];
+  let byteCount = 0;
+  for (const query of candidates) {
+    // A failed refetch leaves an error that holds the request's access token.
+    const storedQuery = {
+      ...query,
+      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+    };
+    byteCount += new TextEncoder().encode(JSON.stringify(storedQuery)).length;
+    if (byteCount > MAXIMUM_CACHE_BYTES) break;
+    queries.push(storedQuery);
+  }
+  return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
+}
+
+/** Restores the cache from `storage` and saves later changes. Returns a function that stops saving. */
+export async function persistQueryCache(
+  queryClient: QueryClient,
+  storage: KeyValueStorage,
+): Promise<() => void> {
+  const options = {
+    queryClient,
+    buster: CACHE_FORMAT_VERSION,
+    persister: createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serialiseCache }),
+  };
+  // The library deletes an unreadable cache and then rejects. The app continues with an empty one.
+  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
+  return persistQueryClientSubscribe({
+    ...options,
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.meta !== undefined && query.state.data !== undefined,
+    },
+  });
+}

@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+import { useTheme } from '../../theme/theme';
+import { Logo } from '../illustrations/Logo';
+import { Column } from '../ui/Column';
+
+/** Matches `imageWidth` of the native splash screen in app.json. */
+const LOGO_SIZE = 160;
+
+/** Continues the native splash screen while stored data loads. */
+export function Splash(): ReactElement {
+  return (
+    <Column fill align="center" justify="center" style={{ backgroundColor: useTheme().colors.background }}>
+      <Logo size={LOGO_SIZE} />
+    </Column>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/spacing';
+import { Button } from './Button';
+import { Card } from './Card';
+import { Column } from './Column';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Row';
+import { Text } from './Text';
+
+interface BannerProps {
+  tone: Tone;
+  icon: IconName;
+  title?: string;
+  message: string;
+  action?: { label: string; onPress: () => unknown };
+}
+
+export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+  return (
+    <Card tone={tone} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.card}>
+      <Row gap="md">
+        <Icon name={icon} color={tone} />
+        <Column fill style={styles.text}>
+          {title ? <Text variant="labelStrong">{title}</Text> : null}
+          <Text variant="label">{message}</Text>
+        </Column>
+        {action && <Button {...action} variant="text" tone={tone} isCompact />}
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 0, paddingHorizontal: spacing.md },
+  text: { paddingVertical: spacing.sm + 2 },
+});

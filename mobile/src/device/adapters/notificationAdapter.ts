@@ -1,0 +1,7 @@
+import type { NotificationService } from '../notifications';
+
+// SCAFFOLD
+export const notificationService: NotificationService = {
+  getPermission: async () => 'denied',
+  requestPermission: async () => 'denied',
+};

@@ -1,0 +1,4 @@
+import type { DeviceServices } from '../deviceServices';
+
+// SCAFFOLD
+export function definePushCollectionTask(_services: DeviceServices): void {}

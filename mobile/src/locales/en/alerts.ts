@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const alerts = { title: 'alerts' } as const;

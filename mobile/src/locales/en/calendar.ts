@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const calendar = { title: 'calendar' } as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const care = { title: 'care' } as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const coach = { title: 'coach' } as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const crops = { title: 'crops' } as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const garden = { title: 'garden' } as const;

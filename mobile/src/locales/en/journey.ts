@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const journey = { title: 'journey' } as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const onboarding = { title: 'onboarding' } as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const photos = { title: 'photos' } as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const planner = { title: 'planner' } as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const plans = { title: 'plans' } as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const progress = { title: 'progress' } as const;

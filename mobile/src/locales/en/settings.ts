@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const settings = { title: 'settings' } as const;

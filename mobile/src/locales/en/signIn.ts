@@ -1,0 +1,17 @@
+export const signIn = {
+  tagline: 'From bare ground to your first harvest, one small step at a time.',
+  emailLabel: 'Email',
+  emailPlaceholder: 'you@example.com',
+  emailInvalid: 'Enter an email address like you@example.com.',
+  sendCode: 'Send me a code',
+  reassurance: 'No password needed. Your first bed is free.',
+  codeTitle: 'Check your email',
+  codeSent: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+  codeLabel: 'Code',
+  codePlaceholder: '6 digits',
+  codeInvalid: 'Enter the 6 digits from the email.',
+  verify: 'Sign in',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  changeEmail: 'Change email',
+} as const;

@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const support = { title: 'support' } as const;

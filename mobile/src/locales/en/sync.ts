@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const sync = { title: 'sync' } as const;

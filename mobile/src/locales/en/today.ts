@@ -1,0 +1,2 @@
+// SCAFFOLD
+export const today = { title: 'today' } as const;

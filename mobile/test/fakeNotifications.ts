@@ -1,0 +1,6 @@
+export function createFakeNotifications() {
+  return {
+    getPermission: jest.fn(async () => 'undetermined'),
+    requestPermission: jest.fn(async () => 'granted'),
+  };
+}
