@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+
+// SCAFFOLD
+export function PushBanner(): ReactElement | null {
+  return null;
+}

@@ -1,0 +1,40 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+const PREVIEW_URL = 'http://localhost:8081';
+
+export default defineConfig({
+  timeout: 300_000,
+  expect: { timeout: 20_000 },
+  workers: 1,
+  reporter: 'list',
+  projects: [
+    { name: 'flows', testDir: 'flows' },
+    {
+      name: 'screens',
+      testDir: 'screens',
+      use: {
+        deviceScaleFactor: Number(process.env.SCREENSHOT_SCALE ?? 1),
+        contextOptions: { reducedMotion: 'reduce' },
+      },
+    },
+  ],
+  use: {
+    baseURL: PREVIEW_URL,
+    actionTimeout: 20_000,
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    isMobile: true,
+    locale: 'en-US',
+    timezoneId: 'America/Chicago',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium') },
+  },
+  webServer: {
+    command: 'npm run start --workspace dev/preview',
+    cwd: '..',
+    url: PREVIEW_URL,
+    reuseExistingServer: true,
+    timeout: 300_000,
+  },
+});
