@@ -1,0 +1,53 @@
+"""The convolutional network: five stride-2 stages, a shared embedding and three linear heads."""
+
+import torch
+from torch import nn
+
+from labels import LABELS_BY_HEAD
+
+STAGE_CHANNELS = [16, 32, 64, 128, 192]
+FIRST_RESIDUAL_STAGE_INDEX = 2
+EMBEDDING_SIZE = 512
+
+
+def create_convolution(input_channels: int, output_channels: int, kernel_size: int = 3, stride: int = 1) -> nn.Sequential:
+    return nn.Sequential(
+        nn.Conv2d(input_channels, output_channels, kernel_size, stride, kernel_size // 2, bias=False),
+        nn.BatchNorm2d(output_channels),
+    )
+
+
+class ResidualBlock(nn.Module):
+    def __init__(self, channels: int) -> None:
+        super().__init__()
+        self.convolution = create_convolution(channels, channels)
+
+    def forward(self, features: torch.Tensor) -> torch.Tensor:
+        return torch.relu(features + self.convolution(features))
+
+
+class PlantNetwork(nn.Module):
+    """Takes RGB values from 0 to 1 and returns one logit tensor per head."""
+
+    def __init__(self) -> None:
+        super().__init__()
+        layers: list[nn.Module] = []
+        input_channels = 3
+        for stage_index, channels in enumerate(STAGE_CHANNELS):
+            layers += [create_convolution(input_channels, channels, stride=2), nn.ReLU(inplace=True)]
+            if stage_index >= FIRST_RESIDUAL_STAGE_INDEX:
+                layers.append(ResidualBlock(channels))
+            input_channels = channels
+        layers += [
+            create_convolution(input_channels, EMBEDDING_SIZE, kernel_size=1),
+            nn.ReLU(inplace=True),
+            nn.AdaptiveAvgPool2d(1),
+            nn.Flatten(),
+            nn.Dropout(0.15),
+        ]
+        self.backbone = nn.Sequential(*layers)
+        self.heads = nn.ModuleList(nn.Linear(EMBEDDING_SIZE, len(labels)) for labels in LABELS_BY_HEAD.values())
+
+    def forward(self, images: torch.Tensor) -> tuple[torch.Tensor, ...]:
+        embedding = self.backbone((images - 0.45) * 4)
+        return tuple(head(embedding) for head in self.heads)
