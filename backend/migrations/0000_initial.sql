@@ -124,6 +124,20 @@ CREATE TABLE "media_files" (
 	"created_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "plant_photos" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"plant_id" uuid NOT NULL,
+	"key" uuid NOT NULL,
+	"taken_at" timestamp(3) with time zone NOT NULL,
+	"local_date" date NOT NULL,
+	"iso_week" text NOT NULL,
+	"score" integer NOT NULL,
+	"findings" jsonb NOT NULL,
+	"anomaly" boolean NOT NULL,
+	"leaf_cover" real NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -184,6 +198,8 @@ ALTER TABLE "plants" ADD CONSTRAINT "plants_bed_id_beds_id_fk" FOREIGN KEY ("bed
 ALTER TABLE "seasons" ADD CONSTRAINT "seasons_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journeys" ADD CONSTRAINT "journeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plant_photos" ADD CONSTRAINT "plant_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plant_photos" ADD CONSTRAINT "plant_photos_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "active_days" ADD CONSTRAINT "active_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_entries" ADD CONSTRAINT "xp_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_user_id_type_target_id_occurrence_index" ON "alerts" USING btree ("user_id","type","target_id","occurrence");--> statement-breakpoint
@@ -207,4 +223,7 @@ CREATE INDEX "plants_bed_id_ended_on_index" ON "plants" USING btree ("bed_id","e
 CREATE INDEX "seasons_user_id_index" ON "seasons" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "seasons_user_id_status_index" ON "seasons" USING btree ("user_id","status") WHERE status <> 'closed';--> statement-breakpoint
 CREATE INDEX "media_files_user_id_index" ON "media_files" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "plant_photos_plant_id_iso_week_index" ON "plant_photos" USING btree ("plant_id","iso_week");--> statement-breakpoint
+CREATE INDEX "plant_photos_user_id_local_date_index" ON "plant_photos" USING btree ("user_id","local_date");--> statement-breakpoint
+CREATE INDEX "plant_photos_key_index" ON "plant_photos" USING btree ("key");--> statement-breakpoint
 CREATE INDEX "xp_entries_user_id_revision_index" ON "xp_entries" USING btree ("user_id","revision");
