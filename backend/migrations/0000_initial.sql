@@ -118,6 +118,18 @@ CREATE TABLE "journeys" (
 	"bed_id" uuid
 );
 --> statement-breakpoint
+CREATE TABLE "spot_assessments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"photo_keys" jsonb NOT NULL,
+	"photo_lights" jsonb NOT NULL,
+	"observed_sun_hours" double precision NOT NULL,
+	"sun_class" text NOT NULL,
+	"notes" text NOT NULL,
+	"has_mismatch" boolean NOT NULL,
+	"created_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media_files" (
 	"key" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -197,6 +209,7 @@ ALTER TABLE "plants" ADD CONSTRAINT "plants_user_id_users_id_fk" FOREIGN KEY ("u
 ALTER TABLE "plants" ADD CONSTRAINT "plants_bed_id_beds_id_fk" FOREIGN KEY ("bed_id") REFERENCES "public"."beds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "seasons" ADD CONSTRAINT "seasons_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "journeys" ADD CONSTRAINT "journeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "spot_assessments" ADD CONSTRAINT "spot_assessments_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plant_photos" ADD CONSTRAINT "plant_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plant_photos" ADD CONSTRAINT "plant_photos_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -222,6 +235,7 @@ CREATE INDEX "plants_user_id_index" ON "plants" USING btree ("user_id");--> stat
 CREATE INDEX "plants_bed_id_ended_on_index" ON "plants" USING btree ("bed_id","ended_on");--> statement-breakpoint
 CREATE INDEX "seasons_user_id_index" ON "seasons" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "seasons_user_id_status_index" ON "seasons" USING btree ("user_id","status") WHERE status <> 'closed';--> statement-breakpoint
+CREATE INDEX "spot_assessments_user_id_index" ON "spot_assessments" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "media_files_user_id_index" ON "media_files" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "plant_photos_plant_id_iso_week_index" ON "plant_photos" USING btree ("plant_id","iso_week");--> statement-breakpoint
 CREATE INDEX "plant_photos_user_id_local_date_index" ON "plant_photos" USING btree ("user_id","local_date");--> statement-breakpoint
