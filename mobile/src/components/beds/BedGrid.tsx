@@ -1,7 +1,14 @@
 import type { BedLayout } from '@plotling/core/contracts/beds';
-import type { Tone } from '../../theme/colors';
-import type { IconName } from '../ui/Icon';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { SCREEN_MARGIN, spacing } from '../../theme/spacing';
+import { BedFrame } from './BedFrame';
+import { fitCellSize } from './bedGeometry';
+import { BedGridPlant, type PlantCellStatus } from './BedGridPlant';
+
+/** The margins, padding and borders around a card's content. */
+const CARD_INSET = 2 * (SCREEN_MARGIN + spacing.lg + 1);
 
 interface BedGridProps {
   bed: BedLayout;
@@ -9,17 +16,39 @@ interface BedGridProps {
   maximumHeight?: number;
   /** Without it, the grid is one decorative image. */
   onPlantPress?: (plantId: string) => void;
-  /** Describes a plant's state. `icon` is drawn on a corner marker, and a planned plant is faded. */
-  getPlantStatus?: (plantId: string) => {
-    label: string;
-    icon?: IconName;
-    tone?: Tone;
-    isPlanned?: boolean;
-    growthProgress?: number;
-  };
+  getPlantStatus?: (plantId: string) => PlantCellStatus;
 }
 
-// SCAFFOLD: the read-only timber bed.
-export function BedGrid(_props: BedGridProps): ReactElement | null {
-  return null;
+/** A bed that cannot be edited. */
+export function BedGrid({
+  bed,
+  maximumHeight = Infinity,
+  onPlantPress,
+  getPlantStatus,
+}: BedGridProps): ReactElement {
+  // Most grids are in a card, so starting from that width saves a second render in lists.
+  const [width, setWidth] = useState(useSafeAreaFrame().width - CARD_INSET);
+  const cellSize = fitCellSize(bed, { width, height: maximumHeight });
+
+  return (
+    <View
+      aria-hidden={!onPlantPress}
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      style={styles.container}
+    >
+      <BedFrame size={bed} cellSize={cellSize}>
+        {bed.plants.map((plant) => (
+          <BedGridPlant
+            key={plant.id}
+            plant={plant}
+            cellSize={cellSize}
+            status={getPlantStatus?.(plant.id)}
+            onPress={onPlantPress}
+          />
+        ))}
+      </BedFrame>
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({ container: { alignSelf: 'stretch', alignItems: 'center' } });
