@@ -42,7 +42,8 @@ CREATE TABLE "care_logs" (
 	"type" text NOT NULL,
 	"at" timestamp(3) with time zone NOT NULL,
 	"local_date" date NOT NULL,
-	"note" text NOT NULL
+	"note" text NOT NULL,
+	"chore_id" text
 );
 --> statement-breakpoint
 CREATE TABLE "care_tasks" (
@@ -78,6 +79,7 @@ CREATE TABLE "beds" (
 	"sun_class" text NOT NULL,
 	"version" integer NOT NULL,
 	"last_watered_on" date,
+	"chore_logs" jsonb,
 	"created_at" timestamp(3) with time zone NOT NULL,
 	"deleted_on" date
 );
@@ -221,6 +223,7 @@ CREATE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash"
 CREATE INDEX "sessions_previous_token_hash_index" ON "sessions" USING btree ("previous_token_hash");--> statement-breakpoint
 CREATE INDEX "care_logs_user_id_at_id_index" ON "care_logs" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "care_logs_user_id_local_date_index" ON "care_logs" USING btree ("user_id","local_date");--> statement-breakpoint
+CREATE INDEX "care_logs_bed_id_at_id_index" ON "care_logs" USING btree ("bed_id","at","id");--> statement-breakpoint
 CREATE INDEX "care_logs_bed_id_type_local_date_index" ON "care_logs" USING btree ("bed_id","type","local_date");--> statement-breakpoint
 CREATE INDEX "care_logs_bed_id_type_plant_id_local_date_index" ON "care_logs" USING btree ("bed_id","type","plant_id","local_date");--> statement-breakpoint
 CREATE INDEX "care_logs_plant_id_at_index" ON "care_logs" USING btree ("plant_id","at");--> statement-breakpoint
