@@ -13,8 +13,11 @@ CREATE TABLE "alerts" (
 --> statement-breakpoint
 CREATE TABLE "forecasts" (
 	"cell_key" text PRIMARY KEY NOT NULL,
-	"fetched_at" timestamp(3) with time zone NOT NULL,
-	"days" jsonb NOT NULL
+	"fetched_at" timestamp(3) with time zone,
+	"days" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"hourly" jsonb,
+	"refresh_at" timestamp(3) with time zone NOT NULL,
+	"failure_count" integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
