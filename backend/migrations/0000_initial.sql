@@ -155,6 +155,46 @@ CREATE TABLE "plant_photos" (
 	"leaf_cover" real NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "celebrations" (
+	"user_id" uuid NOT NULL,
+	"id" text NOT NULL,
+	"content" jsonb NOT NULL,
+	"sequence_number" bigserial NOT NULL,
+	"acknowledged_at" timestamp(3) with time zone,
+	CONSTRAINT "celebrations_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "frozen_days" (
+	"user_id" uuid NOT NULL,
+	"local_date" date NOT NULL,
+	CONSTRAINT "frozen_days_user_id_local_date_pk" PRIMARY KEY("user_id","local_date")
+);
+--> statement-breakpoint
+CREATE TABLE "mission_tallies" (
+	"user_id" uuid NOT NULL,
+	"period" text NOT NULL,
+	"start_date" date NOT NULL,
+	"end_date" date NOT NULL,
+	"mission_ids" jsonb NOT NULL,
+	"record_counts" jsonb NOT NULL,
+	"recent_activities" jsonb NOT NULL,
+	CONSTRAINT "mission_tallies_user_id_period_start_date_pk" PRIMARY KEY("user_id","period","start_date")
+);
+--> statement-breakpoint
+CREATE TABLE "progress_metrics" (
+	"user_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"value" bigint NOT NULL,
+	CONSTRAINT "progress_metrics_user_id_name_pk" PRIMARY KEY("user_id","name")
+);
+--> statement-breakpoint
+CREATE TABLE "user_badges" (
+	"user_id" uuid NOT NULL,
+	"badge_id" text NOT NULL,
+	"earned_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "user_badges_user_id_badge_id_pk" PRIMARY KEY("user_id","badge_id")
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -218,6 +258,11 @@ ALTER TABLE "spot_assessments" ADD CONSTRAINT "spot_assessments_user_id_users_id
 ALTER TABLE "media_files" ADD CONSTRAINT "media_files_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plant_photos" ADD CONSTRAINT "plant_photos_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plant_photos" ADD CONSTRAINT "plant_photos_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "celebrations" ADD CONSTRAINT "celebrations_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "frozen_days" ADD CONSTRAINT "frozen_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "mission_tallies" ADD CONSTRAINT "mission_tallies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "progress_metrics" ADD CONSTRAINT "progress_metrics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "user_badges" ADD CONSTRAINT "user_badges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "active_days" ADD CONSTRAINT "active_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_entries" ADD CONSTRAINT "xp_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_user_id_type_target_id_occurrence_index" ON "alerts" USING btree ("user_id","type","target_id","occurrence");--> statement-breakpoint
@@ -246,4 +291,5 @@ CREATE INDEX "media_files_user_id_index" ON "media_files" USING btree ("user_id"
 CREATE UNIQUE INDEX "plant_photos_plant_id_iso_week_index" ON "plant_photos" USING btree ("plant_id","iso_week");--> statement-breakpoint
 CREATE INDEX "plant_photos_user_id_local_date_index" ON "plant_photos" USING btree ("user_id","local_date");--> statement-breakpoint
 CREATE INDEX "plant_photos_key_index" ON "plant_photos" USING btree ("key");--> statement-breakpoint
+CREATE INDEX "celebrations_user_id_sequence_number_index" ON "celebrations" USING btree ("user_id","sequence_number") WHERE acknowledged_at is null;--> statement-breakpoint
 CREATE INDEX "xp_entries_user_id_revision_index" ON "xp_entries" USING btree ("user_id","revision");
