@@ -1,12 +1,31 @@
 import type { Forecast } from '@plotling/core/contracts/forecast';
-import type { forecasts } from '../../database/schema';
+import type { LocalDate } from '@plotling/core/dates/localDate';
+import { HOUR_MS } from '../../time/clock';
+import { getZonedDate } from '../../time/timeZones';
 import type { UserRow } from '../users/userRepository';
+import type { ForecastRow } from './forecastRepository';
 
-// SCAFFOLD
-export function toForecast(
-  _user: UserRow,
-  _row: Pick<typeof forecasts.$inferSelect, 'fetchedAt' | 'days'> | null,
-  _now: Date,
+const MAXIMUM_AGE_MS = 6 * HOUR_MS;
+
+type DailyForecastRow = Pick<ForecastRow, 'fetchedAt' | 'days'>;
+
+/** Returns null when `row` is stale or has no value from `today` on. */
+export function toForecastOnDate(
+  { fetchedAt, days }: DailyForecastRow,
+  today: LocalDate,
+  now: Date,
 ): Forecast | null {
-  return null;
+  if (fetchedAt === null || Math.abs(now.getTime() - Date.parse(fetchedAt)) > MAXIMUM_AGE_MS) return null;
+  const comingDays = days.filter(({ date }) => date >= today);
+  if (comingDays.every(({ minC, rainMm }) => minC === null && rainMm === null)) return null;
+  return { fetchedAt, pastDays: days.filter(({ date }) => date < today), days: comingDays };
+}
+
+/** Returns null when weather data is unavailable. */
+export function toForecast(
+  user: Pick<UserRow, 'timeZone'>,
+  row: DailyForecastRow | null,
+  now: Date,
+): Forecast | null {
+  return row && toForecastOnDate(row, getZonedDate(now, user.timeZone), now);
 }

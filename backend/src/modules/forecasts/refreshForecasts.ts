@@ -1,0 +1,66 @@
+import { ForecastUnavailableError, type Coordinates } from '../../adapters/forecast/forecastClient';
+import type { Dependencies } from '../../dependencies';
+import { getOffsetInstant, HOUR_MS, MINUTE_MS } from '../../time/clock';
+import { findDueCells, upsertFailures, upsertForecasts, type DueCell } from './forecastRepository';
+
+const CELLS_PER_REQUEST = 100;
+const CELLS_PER_DEGREE = 10;
+const REFRESH_INTERVAL_MS = HOUR_MS;
+const FIRST_RETRY_DELAY_MS = 10 * MINUTE_MS;
+const MAXIMUM_RETRY_DELAY_MS = 2 * HOUR_MS;
+
+function getCellCentre({ cellKey }: DueCell): Coordinates {
+  const [latIndex, lonIndex] = cellKey.split(',');
+  return { lat: Number(latIndex) / CELLS_PER_DEGREE, lon: Number(lonIndex) / CELLS_PER_DEGREE };
+}
+
+async function storeForecasts(
+  cells: DueCell[],
+  { forecastClient, database, clock }: Dependencies,
+): Promise<void> {
+  const now = clock.getNow();
+  const forecasts = await forecastClient.fetchForecasts(cells.map(getCellCentre));
+  const times = { fetchedAt: now.toISOString(), refreshAt: getOffsetInstant(now, REFRESH_INTERVAL_MS) };
+  await upsertForecasts(
+    database,
+    cells.map(({ cellKey }, index) => ({ cellKey, ...times, ...forecasts[index] })),
+  );
+}
+
+function scheduleRetries(cells: DueCell[], { database, clock }: Dependencies): Promise<void> {
+  const failures = cells.map(({ cellKey, failureCount }) => {
+    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** failureCount, MAXIMUM_RETRY_DELAY_MS);
+    return { cellKey, failureCount: failureCount + 1, refreshAt: getOffsetInstant(clock.getNow(), delayMs) };
+  });
+  return upsertFailures(database, failures);
+}
+
+/** One bad cell fails its whole request, so a refused batch is halved until that cell is alone. */
+async function refreshBatch(cells: DueCell[], dependencies: Dependencies): Promise<void> {
+  try {
+    await storeForecasts(cells, dependencies);
+  } catch (error) {
+    if (cells.length === 1 || error instanceof ForecastUnavailableError) {
+      dependencies.logger.warn({ err: error, cellCount: cells.length }, 'Forecast request failed');
+      return scheduleRetries(cells, dependencies);
+    }
+    const middleIndex = Math.ceil(cells.length / 2);
+    await refreshBatch(cells.slice(0, middleIndex), dependencies);
+    await refreshBatch(cells.slice(middleIndex), dependencies);
+  }
+}
+
+/** Fetches each due forecast, or only that of `userId`. The forecast server receives cell centres only. */
+export async function refreshForecasts(dependencies: Dependencies, userId?: string): Promise<void> {
+  const now = dependencies.clock.getNow();
+  const cells = await findDueCells(dependencies.database, {
+    now: now.toISOString(),
+    latestRefreshAt: getOffsetInstant(now, MAXIMUM_RETRY_DELAY_MS),
+    userId,
+  });
+  // Concurrent workers write rows in the same order, which prevents a deadlock.
+  cells.sort((first, second) => first.cellKey.localeCompare(second.cellKey));
+  for (let index = 0; index < cells.length; index += CELLS_PER_REQUEST) {
+    await refreshBatch(cells.slice(index, index + CELLS_PER_REQUEST), dependencies);
+  }
+}
