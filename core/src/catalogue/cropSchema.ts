@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { CROP_FAMILIES } from './families';
 
-const monthSchema = z.int().min(1).max(12);
+export const monthSchema = z.int().min(1).max(12);
 
 const sowWindowSchema = z.strictObject({
   kind: z.enum(['sowIndoors', 'sowOutdoors', 'transplant']),
@@ -10,14 +11,15 @@ const sowWindowSchema = z.strictObject({
   endWeeks: z.number(),
 });
 
-export const cropSchema = z.strictObject({
+/** A record of `data/crops`. Tests validate the files, so the app does not parse them at start-up. */
+export const cropRecordSchema = z.strictObject({
   id: z.string().regex(/^[a-z]+(-[a-z]+)*$/),
   name: z.string(),
   /** The lower-case form for running text: "radishes", "basil". */
   pluralName: z.string(),
   regionalNames: z.array(z.string()),
   type: z.enum(['vegetable', 'herb', 'fruit', 'flower']),
-  family: z.string(),
+  family: z.enum(CROP_FAMILIES),
   lifecycle: z.enum(['annual', 'overwintering', 'perennial']),
   difficulty: z.enum(['easy', 'moderate', 'hard']),
   zoneMin: z.int().min(1).max(13),
@@ -38,6 +40,7 @@ export const cropSchema = z.strictObject({
   sunNeed: z.enum(['full', 'partial', 'shade']),
   /** What a beginner puts into the bed. */
   startsFrom: z.enum(['seed', 'seedling', 'bulb', 'tuber', 'crown']),
+  /** The depth of the seed, also for a crop that starts from a seedling. 0 is level with the soil. */
   sowingDepthCm: z.number().nonnegative(),
   spacingCm: z.number().positive(),
   plantsPerCell: z.int().min(1).max(16),
@@ -47,11 +50,16 @@ export const cropSchema = z.strictObject({
     z.strictObject({ name: z.string(), note: z.string(), daysToMaturity: z.int().positive().optional() }),
   ),
   guidance: z.strictObject({ planting: z.string(), care: z.string(), ripeness: z.string() }),
-  companions: z.array(z.string()),
-  antagonists: z.array(z.string()),
-  pests: z.array(z.string()),
 });
 
-export type Crop = z.infer<typeof cropSchema>;
+export type CropRecord = z.infer<typeof cropRecordSchema>;
+
+/** The added id lists are derived from `data/pairings.json` and `data/pests.json`. */
+export interface Crop extends CropRecord {
+  companions: string[];
+  antagonists: string[];
+  pests: string[];
+}
+
 export type SowWindow = z.infer<typeof sowWindowSchema>;
 export type SowKind = SowWindow['kind'];

@@ -1,55 +1,37 @@
-// SCAFFOLD: the catalogue JSON replaces this data; the exported signatures stay.
-import type { Crop } from './cropSchema';
+import type { Crop, CropRecord } from './cropSchema';
+import alliums from './data/crops/alliums.json';
+import brassicas from './data/crops/brassicas.json';
+import flowers from './data/crops/flowers.json';
+import fruitingVegetables from './data/crops/fruitingVegetables.json';
+import fruits from './data/crops/fruits.json';
+import herbs from './data/crops/herbs.json';
+import leafyGreens from './data/crops/leafyGreens.json';
+import legumes from './data/crops/legumes.json';
+import roots from './data/crops/roots.json';
+import stems from './data/crops/stems.json';
+import { getPartnerIds } from './pairings';
+import { PESTS } from './pests';
 
-const ROWS = [
-  ['tomato', 1, 150, 60, true],
-  ['basil', 4, 45, 30, true],
-  ['potato', 1, 60, 90, true],
-  ['pepper', 1, 70, 70, true],
-  ['eggplant', 1, 90, 75, true],
-  ['marigold', 4, 30, 50, true],
-  ['carrot', 16, 30, 70, false],
-  ['lettuce', 4, 25, 45, false],
-  ['onion', 9, 45, 100, false],
-  ['pea', 8, 120, 60, false],
-  ['radish', 16, 15, 25, false],
-  ['strawberry', 4, 20, 90, false],
-] as const;
+// TypeScript widens the enum values of imported JSON to string. crops.test.ts validates every record.
+const CROP_RECORDS = [
+  ...fruitingVegetables,
+  ...leafyGreens,
+  ...roots,
+  ...legumes,
+  ...alliums,
+  ...brassicas,
+  ...stems,
+  ...herbs,
+  ...fruits,
+  ...flowers,
+] as CropRecord[];
 
-export const CROPS: readonly Crop[] = ROWS.map(
-  ([id, plantsPerCell, heightCm, daysToMaturity, frostTender]) => ({
-    id,
-    name: id.charAt(0).toUpperCase() + id.slice(1),
-    pluralName: id,
-    regionalNames: [],
-    type: 'vegetable',
-    family: 'nightshade',
-    lifecycle: id === 'strawberry' ? 'perennial' : 'annual',
-    difficulty: 'easy',
-    zoneMin: 3,
-    zoneMax: 11,
-    sowWindows: [{ kind: 'sowOutdoors', anchor: 'lastFrost', startWeeksFromLastFrost: 0, endWeeks: 6 }],
-    temperatureRangeC: { min: 10, max: 28 },
-    daysToMaturity,
-    harvestMonths: id === 'strawberry' ? [6, 7] : [],
-    dormantMonths: id === 'strawberry' ? [12, 1, 2] : [],
-    frostTender,
-    feedIntervalDays: 14,
-    waterNeed: 'medium',
-    sunNeed: 'full',
-    startsFrom: frostTender ? 'seedling' : 'seed',
-    sowingDepthCm: 1,
-    spacingCm: 30,
-    plantsPerCell,
-    heightCm,
-    needsSupport: false,
-    varieties: [],
-    guidance: { planting: '', care: '', ripeness: '' },
-    companions: id === 'tomato' ? ['basil'] : id === 'basil' ? ['tomato'] : [],
-    antagonists: id === 'tomato' ? ['potato'] : id === 'potato' ? ['tomato'] : [],
-    pests: [],
-  }),
-);
+export const CROPS: readonly Crop[] = CROP_RECORDS.map((record) => ({
+  ...record,
+  companions: getPartnerIds(record.id, 'companion'),
+  antagonists: getPartnerIds(record.id, 'antagonist'),
+  pests: PESTS.filter(({ hostCropIds }) => hostCropIds.includes(record.id)).map(({ id }) => id),
+}));
 
 const CROPS_BY_ID = new Map(CROPS.map((crop) => [crop.id, crop]));
 

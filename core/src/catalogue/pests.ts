@@ -1,20 +1,15 @@
-// SCAFFOLD: the exported signatures stay.
+import { getHemisphere, shiftMonthForHemisphere } from '../climate/climate';
 import type { Climate } from '../contracts/climate';
+import pests from './data/pests.json';
+import type { Pest } from './pestSchema';
 
-export interface Pest {
-  id: string;
-  name: string;
-  /** The lower-case form for running text: "aphids". */
-  pluralName: string;
-  signs: string;
-  hostCropIds: string[];
-  /** Least toxic first. */
-  controls: string[];
-}
+export type { Pest };
 
-export const PESTS: readonly Pest[] = [
-  { id: 'aphid', name: 'Aphid', pluralName: 'aphids', signs: '', hostCropIds: ['lettuce'], controls: [] },
-];
+const MONTHS_PER_YEAR = 12;
+const MAXIMUM_COLD_ZONE = 5;
+const MAXIMUM_TEMPERATE_ZONE = 8;
+
+export const PESTS: readonly Pest[] = pests;
 
 export function getPest(pestId: string): Pest {
   const pest = PESTS.find(({ id }) => id === pestId);
@@ -22,7 +17,19 @@ export function getPest(pestId: string): Pest {
   return pest;
 }
 
+function getZoneBand(zone: string): keyof Pest['activeMonthsByZoneBand'] {
+  const zoneNumber = Number.parseInt(zone, 10);
+  if (zoneNumber <= MAXIMUM_COLD_ZONE) return 'cold';
+  return zoneNumber <= MAXIMUM_TEMPERATE_ZONE ? 'temperate' : 'mild';
+}
+
 /** Returns the consecutive local months (1 to 12), in order, in which `pest` is active. The run may cross New Year. */
-export function getPestActiveMonths(_pest: Pest, _climate: Pick<Climate, 'zone' | 'lat'>): number[] {
-  return [5, 6, 7];
+export function getPestActiveMonths(pest: Pest, climate: Pick<Climate, 'zone' | 'lat'>): number[] {
+  const { firstMonth, lastMonth } = pest.activeMonthsByZoneBand[getZoneBand(climate.zone)];
+  const monthCount = ((lastMonth - firstMonth + MONTHS_PER_YEAR) % MONTHS_PER_YEAR) + 1;
+  const firstLocalMonth = shiftMonthForHemisphere(firstMonth, getHemisphere(climate.lat));
+  return Array.from(
+    { length: monthCount },
+    (_, index) => ((firstLocalMonth - 1 + index) % MONTHS_PER_YEAR) + 1,
+  );
 }
