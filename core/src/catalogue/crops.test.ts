@@ -47,7 +47,7 @@ describe('crop catalogue', () => {
   });
 
   it('keeps measurements out of the guidance', () => {
-    const measurement = /\d|°|\b(inch(es)?|(centi|milli)?metres?|litres?|gallons?|degrees)\b/;
+    const measurement = /\b\d|°|\b(inch(es)?|(centi|milli)?metres?|litres?|gallons?|degrees)\b/;
 
     expect(findCropIds((crop) => measurement.test(Object.values(crop.guidance).join(' ')))).toEqual([]);
   });

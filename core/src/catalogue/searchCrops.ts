@@ -3,7 +3,7 @@ import type { Crop } from './cropSchema';
 import { CROPS, getCrop } from './crops';
 
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
-const NAME_BOOST = 4;
+const REGIONAL_NAME_WEIGHT = 0.1;
 /** The allowed edit distance, as a fraction of the length of a term. */
 const TYPO_TOLERANCE = 0.25;
 
@@ -17,7 +17,7 @@ function createSearchIndex(): MiniSearch<Crop> {
   const index = new MiniSearch<Crop>({
     fields: ['name', 'pluralName', 'regionalNames'],
     processTerm: normaliseText,
-    searchOptions: { prefix: true, combineWith: 'AND', boost: { name: NAME_BOOST } },
+    searchOptions: { prefix: true, combineWith: 'AND', boost: { regionalNames: REGIONAL_NAME_WEIGHT } },
   });
   index.addAll(CROPS);
   return index;
