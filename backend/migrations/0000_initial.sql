@@ -4,11 +4,14 @@ CREATE TABLE "alerts" (
 	"type" text NOT NULL,
 	"target_id" text NOT NULL,
 	"occurrence" text NOT NULL,
-	"plant_ids" jsonb NOT NULL,
-	"title" text NOT NULL,
-	"message" text NOT NULL,
+	"plants" jsonb NOT NULL,
+	"details" jsonb NOT NULL,
 	"due_at" timestamp(3) with time zone NOT NULL,
-	"state" text NOT NULL
+	"expires_at" timestamp(3) with time zone,
+	"state" text NOT NULL,
+	"outcome" text,
+	"resolving_log_id" uuid,
+	"push_id" uuid
 );
 --> statement-breakpoint
 CREATE TABLE "forecasts" (
@@ -18,6 +21,18 @@ CREATE TABLE "forecasts" (
 	"hourly" jsonb,
 	"refresh_at" timestamp(3) with time zone NOT NULL,
 	"failure_count" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"alert_id" uuid,
+	"ticket_id" uuid,
+	"created_at" timestamp(3) with time zone NOT NULL,
+	"deliver_at" timestamp(3) with time zone,
+	"expires_at" timestamp(3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "sessions" (
@@ -239,6 +254,7 @@ CREATE TABLE "xp_entries" (
 );
 --> statement-breakpoint
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_bed_id_beds_id_fk" FOREIGN KEY ("bed_id") REFERENCES "public"."beds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -266,6 +282,10 @@ ALTER TABLE "user_badges" ADD CONSTRAINT "user_badges_user_id_users_id_fk" FOREI
 ALTER TABLE "active_days" ADD CONSTRAINT "active_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_entries" ADD CONSTRAINT "xp_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_user_id_type_target_id_occurrence_index" ON "alerts" USING btree ("user_id","type","target_id","occurrence");--> statement-breakpoint
+CREATE INDEX "alerts_user_id_due_at_id_index" ON "alerts" USING btree ("user_id","due_at","id");--> statement-breakpoint
+CREATE INDEX "alerts_state_user_id_index" ON "alerts" USING btree ("state","user_id") WHERE state in ('pending', 'sent');--> statement-breakpoint
+CREATE INDEX "push_messages_user_id_index" ON "push_messages" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "push_messages_expires_at_index" ON "push_messages" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
 CREATE INDEX "sessions_previous_token_hash_index" ON "sessions" USING btree ("previous_token_hash");--> statement-breakpoint
