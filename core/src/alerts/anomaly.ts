@@ -1,3 +1,7 @@
+import type { AlertPlant } from '../contracts/alerts';
+import { getIsoWeekKey, type LocalDate } from '../dates/localDate';
+import type { AlertCandidate } from './alertCandidate';
+
 const COMPARED_SCORE_COUNT = 3;
 const MINIMUM_SCORE_DROP = 15;
 const MINIMUM_FINDING_CONFIDENCE = 0.7;
@@ -27,4 +31,18 @@ export function isGrowthAnomaly(
     findScoreDrop(score, earlierScores) !== null ||
     findings.some(({ confidence }) => confidence >= MINIMUM_FINDING_CONFIDENCE)
   );
+}
+
+/** Returns the alert for a photo that `isGrowthAnomaly` flags. A plant has one for each ISO week. */
+export function getAnomalyAlert(
+  plant: AlertPlant,
+  { score, localDate }: { score: number; localDate: LocalDate },
+  earlierScores: readonly number[],
+): AlertCandidate {
+  return {
+    targetId: plant.id,
+    occurrence: getIsoWeekKey(localDate),
+    plants: [plant],
+    details: { type: 'anomaly', photoDate: localDate, score, scoreDrop: findScoreDrop(score, earlierScores) },
+  };
 }

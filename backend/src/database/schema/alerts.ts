@@ -1,10 +1,18 @@
-import { ALERT_STATES, ALERT_TYPES } from '@plotling/core/contracts/alerts';
+import {
+  ALERT_OUTCOMES,
+  ALERT_STATES,
+  ALERT_TYPES,
+  type AlertDetails,
+  type AlertPlant,
+} from '@plotling/core/contracts/alerts';
 import type { ForecastDay } from '@plotling/core/contracts/forecast';
-import { integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import type { HourlyTemperatures } from '../../adapters/forecast/openMeteoResponse';
 import { instant } from './columns';
 import { createOwnerColumn } from './users';
 
+/** An alert's title and message derive from `details` and `plants` when it is read. */
 export const alerts = pgTable(
   'alerts',
   {
@@ -13,13 +21,40 @@ export const alerts = pgTable(
     type: text({ enum: ALERT_TYPES }).notNull(),
     targetId: text().notNull(),
     occurrence: text().notNull(),
-    plantIds: jsonb().$type<string[]>().notNull(),
-    title: text().notNull(),
-    message: text().notNull(),
+    plants: jsonb().$type<AlertPlant[]>().notNull(),
+    details: jsonb().$type<AlertDetails>().notNull(),
     dueAt: instant().notNull(),
+    expiresAt: instant(),
     state: text({ enum: ALERT_STATES }).notNull(),
+    outcome: text({ enum: ALERT_OUTCOMES }),
+    /** The care log or harvest that resolved the alert. */
+    resolvingLogId: uuid(),
+    /** The id of the push message, which several alerts can share. Null until delivery starts. */
+    pushId: uuid(),
   },
-  (table) => [uniqueIndex().on(table.userId, table.type, table.targetId, table.occurrence)],
+  (table) => [
+    uniqueIndex().on(table.userId, table.type, table.targetId, table.occurrence),
+    index().on(table.userId, table.dueAt, table.id),
+    index()
+      .on(table.state, table.userId)
+      .where(sql`state in ('pending', 'sent')`),
+  ],
+);
+
+export const pushMessages = pgTable(
+  'push_messages',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: createOwnerColumn(),
+    title: text().notNull(),
+    body: text().notNull(),
+    alertId: uuid(),
+    ticketId: uuid(),
+    createdAt: instant().notNull(),
+    deliverAt: instant(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.userId), index().on(table.expiresAt)],
 );
 
 /** One row for each 0.1 degree cell that has a user. */

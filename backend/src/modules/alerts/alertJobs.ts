@@ -1,16 +1,43 @@
 import { idSchema } from '@plotling/core/contracts/primitives';
+import { sql } from 'drizzle-orm';
 import { z } from 'zod';
+import type { Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import type { Job } from '../../jobs/job';
 import { refreshForecasts } from '../forecasts/refreshForecasts';
+import { deleteExpiredPushMessages } from '../pushes/pushRepository';
+import { deliverAllAlerts, deliverUserAlerts } from './delivery/deliverAlerts';
+import { evaluateAllAlerts, evaluateUserAlerts } from './evaluation/evaluateAlerts';
 
-export const USER_ALERTS_JOB_NAME = 'runUserAlerts';
+const USER_JOB_NAME = 'runUserAlerts';
 
 const userPayloadSchema = z.object({ userId: idSchema });
 
-/** Refreshes forecasts, applies the rules and delivers the pushes, for all users or only for `userId`. */
-export async function runAlerts(dependencies: Dependencies, userId?: string): Promise<void> {
+/** Refreshes the forecasts, applies the scheduled rules and delivers the pushes, for all users. */
+export async function runAlerts(dependencies: Dependencies): Promise<void> {
+  await refreshForecasts(dependencies);
+  await evaluateAllAlerts(dependencies);
+  await deliverAllAlerts(dependencies);
+  await deleteExpiredPushMessages(dependencies.database, dependencies.clock.getNow());
+}
+
+async function runUserAlerts(payload: unknown, dependencies: Dependencies): Promise<void> {
+  const { userId } = userPayloadSchema.parse(payload);
+  const { database, clock } = dependencies;
   await refreshForecasts(dependencies, userId);
+  await database.transaction((transaction) => evaluateUserAlerts(transaction, userId, clock.getNow()));
+  await deliverUserAlerts([userId], dependencies);
+}
+
+/** Replaces the user's waiting job, so a series of calls within `delaySeconds` runs it once. */
+export async function scheduleUserAlerts(
+  database: Database,
+  userId: string,
+  delaySeconds = 0,
+): Promise<void> {
+  await database.execute(sql`
+    select graphile_worker.add_job(${USER_JOB_NAME}, ${JSON.stringify({ userId })}::json,
+      job_key => ${`${USER_JOB_NAME}:${userId}`}, run_at => now() + make_interval(secs => ${delaySeconds}))`);
 }
 
 export const ALERT_JOBS: Job[] = [
@@ -19,8 +46,5 @@ export const ALERT_JOBS: Job[] = [
     schedule: '*/15 * * * *',
     runJob: (_payload, dependencies) => runAlerts(dependencies),
   },
-  {
-    name: USER_ALERTS_JOB_NAME,
-    runJob: (payload, dependencies) => runAlerts(dependencies, userPayloadSchema.parse(payload).userId),
-  },
+  { name: USER_JOB_NAME, runJob: runUserAlerts },
 ];

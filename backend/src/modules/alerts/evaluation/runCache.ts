@@ -1,0 +1,56 @@
+import { findPestSeasons, type PestSeason } from '@plotling/core/alerts/pest';
+import type { Weather } from '@plotling/core/alerts/planAlertChanges';
+import { getHemisphere } from '@plotling/core/climate/climate';
+import type { LocalDate } from '@plotling/core/dates/localDate';
+import type { Database } from '../../../database/connection';
+import { findForecasts } from '../../forecasts/forecastRepository';
+import { getZonedCalendar, toWeather, type ZonedCalendar } from '../../forecasts/toWeather';
+import type { Gardener } from './evaluationRepository';
+
+function getOrCreate<Value>(cache: Map<string, Value>, key: string, createValue: () => Value): Value {
+  const value = cache.get(key) ?? createValue();
+  cache.set(key, value);
+  return value;
+}
+
+function getWeatherKey({ forecastCellKey, timeZone }: Gardener): string {
+  return `${forecastCellKey} ${timeZone}`;
+}
+
+/** The values that many users share, each computed once in a run. */
+export class RunCache {
+  private readonly calendars = new Map<string, ZonedCalendar>();
+  private readonly pestSeasons = new Map<string, PestSeason[]>();
+  private readonly weather = new Map<string, Weather | null>();
+
+  constructor(readonly now: Date) {}
+
+  private getCalendar({ timeZone }: Gardener): ZonedCalendar {
+    return getOrCreate(this.calendars, timeZone, () => getZonedCalendar(this.now, timeZone));
+  }
+
+  getToday(gardener: Gardener): LocalDate {
+    return this.getCalendar(gardener).today;
+  }
+
+  getPestSeasons(gardener: Gardener): PestSeason[] {
+    const today = this.getToday(gardener);
+    const key = `${gardener.zone} ${getHemisphere(gardener.lat)} ${today}`;
+    return getOrCreate(this.pestSeasons, key, () => findPestSeasons(gardener, today));
+  }
+
+  async loadWeather(database: Database, gardeners: Gardener[]): Promise<void> {
+    const uncachedGardeners = gardeners.filter((gardener) => !this.weather.has(getWeatherKey(gardener)));
+    const cellKeys = uncachedGardeners.map(({ forecastCellKey }) => forecastCellKey);
+    const rowByCellKey = new Map((await findForecasts(database, cellKeys)).map((row) => [row.cellKey, row]));
+    for (const gardener of uncachedGardeners) {
+      const row = rowByCellKey.get(gardener.forecastCellKey);
+      this.weather.set(getWeatherKey(gardener), row ? toWeather(row, this.getCalendar(gardener)) : null);
+    }
+  }
+
+  /** Call `loadWeather` first. */
+  getWeather(gardener: Gardener): Weather | null {
+    return this.weather.get(getWeatherKey(gardener)) ?? null;
+  }
+}

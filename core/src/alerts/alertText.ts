@@ -1,0 +1,106 @@
+import { getCrop } from '../catalogue/crops';
+import { getPest } from '../catalogue/pests';
+import type { Alert, AlertDetails, AlertPlant } from '../contracts/alerts';
+import { formatDate, formatMonth, formatWeekday } from '../dates/formatDate';
+import { getMonth } from '../dates/localDate';
+import { formatList } from '../text/formatList';
+import { formatTemperature, type UnitSystem } from '../units/units';
+import { isFrostTemperature } from '../weather/thresholds';
+
+const MAXIMUM_NAMED_CROP_COUNT = 4;
+
+export type AlertContent = Pick<Alert, 'details' | 'plants'>;
+export type AlertText = Pick<Alert, 'title' | 'message'>;
+
+/** Returns "5 am" for 5 and "noon" for 12. */
+export function formatHour(hour: number): string {
+  if (hour % 12 === 0) return hour === 0 ? 'midnight' : 'noon';
+  return `${hour % 12} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
+/** Returns "basil and tomatoes". More than `maximumCount` crops end in "3 other crops". */
+export function formatCropNames(plants: AlertPlant[], maximumCount = MAXIMUM_NAMED_CROP_COUNT): string {
+  const names = [...new Set(plants.map(({ cropId }) => getCrop(cropId).pluralName))].sort();
+  if (names.length <= maximumCount) return formatList(names);
+  const listedNames = names.slice(0, maximumCount - 1);
+  return formatList([...listedNames, `${names.length - listedNames.length} other crops`]);
+}
+
+function describeFrost(details: AlertDetails<'frost'>, crops: string, units: UnitSystem): AlertText {
+  const night = `${formatWeekday(details.nightDate)} night`;
+  const low = formatTemperature(details.minC, units);
+  if (!isFrostTemperature(details.minC)) {
+    return {
+      title: `Frost is now unlikely on ${night}`,
+      message: `The low for ${night} has risen to ${low}. Your ${crops} should be safe without a cover.`,
+    };
+  }
+  return {
+    title: `Frost on ${night}, ${low}`,
+    message: `Cover your ${crops}. ${night} falls to ${low} around ${formatHour(details.coldestHour)}.`,
+  };
+}
+
+function describeDrought(
+  { startDate, endDate, days }: AlertDetails<'drought'>,
+  crops: string,
+  units: UnitSystem,
+): AlertText {
+  const highsC = days.flatMap(({ maxC }) => maxC ?? []);
+  const heat = highsC.length > 0 ? `, with highs up to ${formatTemperature(Math.max(...highsC), units)}` : '';
+  return {
+    title: `${days.length} dry days from ${formatWeekday(startDate)}`,
+    message: `Water your ${crops} deeply. It stays dry until ${formatDate(endDate)}${heat}.`,
+  };
+}
+
+function describeHarvest({ startDate, endDate }: AlertDetails<'harvest'>, crops: string): AlertText {
+  return {
+    title: `Time to harvest your ${crops}`,
+    message: `Pick your ${crops} between ${formatDate(startDate)} and ${formatDate(endDate)} for the best flavour.`,
+  };
+}
+
+function describePest({ pestId, endDate }: AlertDetails<'pest'>, crops: string): AlertText {
+  const { pluralName } = getPest(pestId);
+  return {
+    title: `Watch for ${pluralName}`,
+    message: `Check your ${crops} for ${pluralName}. The season lasts through ${formatMonth(getMonth(endDate))} in your area.`,
+  };
+}
+
+function describeFertiliser(
+  { cycleStartDate, wasFed, intervalDays }: AlertDetails<'fertiliser'>,
+  crops: string,
+): AlertText {
+  return {
+    title: `Time to feed your ${crops}`,
+    message: `You ${wasFed ? 'last fed' : 'planted'} your ${crops} on ${formatDate(cycleStartDate)}. Give some fertiliser now, then every ${intervalDays} days.`,
+  };
+}
+
+function describeAnomaly({ photoDate, score, scoreDrop }: AlertDetails<'anomaly'>, crops: string): AlertText {
+  const cause = scoreDrop === null ? ' and shows signs of trouble' : `, ${scoreDrop} points lower than usual`;
+  return {
+    title: `Take a look at your ${crops}`,
+    message: `The ${formatDate(photoDate)} photo of your ${crops} scored ${score}${cause}. Check the leaves and the soil.`,
+  };
+}
+
+/** The text names days and dates, never "tonight", because a push may be read late. */
+export function describeAlert({ details, plants }: AlertContent, units: UnitSystem): AlertText {
+  switch (details.type) {
+    case 'frost':
+      return describeFrost(details, formatCropNames(plants, Infinity), units);
+    case 'drought':
+      return describeDrought(details, formatCropNames(plants), units);
+    case 'harvest':
+      return describeHarvest(details, formatCropNames(plants));
+    case 'pest':
+      return describePest(details, formatCropNames(plants));
+    case 'fertiliser':
+      return describeFertiliser(details, formatCropNames(plants));
+    case 'anomaly':
+      return describeAnomaly(details, formatCropNames(plants));
+  }
+}

@@ -1,0 +1,114 @@
+import { isCropDormant } from '../care/plantCycle';
+import type { Hemisphere } from '../climate/climate';
+import type { AlertDetails, AlertOutcome, AlertPlant } from '../contracts/alerts';
+import type { Forecast } from '../contracts/forecast';
+import type { LocalDate } from '../dates/localDate';
+import type { Tier } from '../tiers/tiers';
+import { isFrostTemperature } from '../weather/thresholds';
+import { hasAlertType } from './alertAccess';
+import { isSameAlert, type AlertCandidate, type GrowingPlant, type KnownAlert } from './alertCandidate';
+import { findDroughtAlerts, hasRained } from './drought';
+import { findFertiliserAlerts } from './fertiliser';
+import { findFrostAlerts, findTenderPlants, getFrostDetails, type Night } from './frost';
+import { findHarvestAlerts } from './harvest';
+import { findPestAlerts, type PestSeason } from './pest';
+import { selectNewAlerts } from './selectNewAlerts';
+
+export interface Weather {
+  forecast: Forecast;
+  nights: Night[];
+}
+
+/** Everything that the scheduled rules read about one user. */
+export interface GardenState {
+  now: Date;
+  today: LocalDate;
+  tier: Tier;
+  hemisphere: Hemisphere;
+  plants: GrowingPlant[];
+  lastWateredOn: LocalDate | null;
+  pestSeasons: PestSeason[];
+  /** Null when the forecast is missing or stale. */
+  weather: Weather | null;
+}
+
+export type AlertChange =
+  | { action: 'create'; candidate: AlertCandidate }
+  | { action: 'update'; id: string; plants: AlertPlant[]; details: AlertDetails }
+  | { action: 'resolve'; id: string; outcome: AlertOutcome }
+  | { action: 'delete'; id: string };
+
+function findCandidates(garden: GardenState): AlertCandidate[] {
+  const { plants, weather, today } = garden;
+  return [
+    ...findFrostAlerts(plants, weather?.nights ?? [], garden.now),
+    ...findDroughtAlerts(garden, weather?.forecast.days ?? [], today),
+    ...findHarvestAlerts(plants, today, garden.hemisphere),
+    ...findFertiliserAlerts(plants, today),
+    ...findPestAlerts(plants, garden.pestSeasons),
+  ].filter(({ details }) => hasAlertType(garden.tier, details.type));
+}
+
+/** A newer forecast updates the alert. One that is no longer cold deletes it, if no push has been attempted. */
+function reviseFrostAlert(
+  { id, status, plantCount }: KnownAlert,
+  details: AlertDetails<'frost'>,
+  garden: GardenState,
+): AlertChange | null {
+  const plants = findTenderPlants(garden.plants);
+  if (plants.length === 0) return { action: 'resolve', id, outcome: 'ended' };
+  const night = garden.weather?.nights.find(({ date }) => date === details.nightDate);
+  if (!night) return null;
+
+  if (!night.temperaturesC.some(isFrostTemperature)) {
+    if (night.temperaturesC.includes(null)) return null;
+    if (status === 'unsent') return { action: 'delete', id };
+  }
+  const hasSameForecast = night.temperaturesC.every((value, index) => value === details.temperaturesC[index]);
+  if (hasSameForecast && plants.length === plantCount) return null;
+  return { action: 'update', id, plants, details: getFrostDetails(night) };
+}
+
+function reviseDroughtAlert(
+  { id }: KnownAlert,
+  { startDate }: AlertDetails<'drought'>,
+  { plants, weather, today }: GardenState,
+): AlertChange | null {
+  if (plants.length === 0) return { action: 'resolve', id, outcome: 'ended' };
+  if (!weather || !hasRained(weather.forecast, { startDate, endDate: today })) return null;
+  return { action: 'resolve', id, outcome: 'rained' };
+}
+
+function reviseAlert(
+  alert: KnownAlert,
+  candidates: AlertCandidate[],
+  garden: GardenState,
+): AlertChange | null {
+  const { id, type, status, details } = alert;
+  if (status === 'expired') return { action: 'resolve', id, outcome: 'ended' };
+  if (status === 'closed' || type === 'anomaly' || !hasAlertType(garden.tier, type)) return null;
+  if (details?.type === 'frost') return reviseFrostAlert(alert, details, garden);
+  if (details?.type === 'drought') return reviseDroughtAlert(alert, details, garden);
+
+  const candidate = candidates.find((otherCandidate) => isSameAlert(alert, otherCandidate));
+  if (!candidate) return { action: 'resolve', id, outcome: 'ended' };
+  if (candidate.plants.length === alert.plantCount) return null;
+  return { action: 'update', id, plants: candidate.plants, details: candidate.details };
+}
+
+/**
+ * Applies the five scheduled rules to the plants that are not dormant.
+ * `knownAlerts` holds the open alerts, and the closed ones that have not expired.
+ */
+export function planAlertChanges(state: GardenState, knownAlerts: KnownAlert[]): AlertChange[] {
+  const plants = state.plants.filter(({ cropId }) => !isCropDormant(cropId, state.today, state.hemisphere));
+  const garden = { ...state, plants };
+  const candidates = findCandidates(garden);
+  return [
+    ...knownAlerts.map((alert) => reviseAlert(alert, candidates, garden)).filter((change) => change !== null),
+    ...selectNewAlerts(candidates, knownAlerts).map((candidate) => ({
+      action: 'create' as const,
+      candidate,
+    })),
+  ];
+}
