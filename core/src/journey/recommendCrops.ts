@@ -1,18 +1,10 @@
-import { getPlantingWindows, type PlantingWindow } from '../calendar/plantingWindows';
 import { CROPS } from '../catalogue/crops';
 import type { Crop } from '../catalogue/cropSchema';
 import type { SunClass } from '../contracts/beds';
 import type { Climate } from '../contracts/climate';
-import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import type { LocalDate } from '../dates/localDate';
+import { countDaysUntilPlanting, getPlantingSchedule, type PlantingSchedule } from './plantingSchedule';
 import { hasEnoughSun } from './sunClass';
-
-export interface PlantingSchedule {
-  /** The current or next window in which the crop can go into the bed. */
-  outdoorWindow: PlantingWindow;
-  /** The current or next indoor sowing that precedes `outdoorWindow`. */
-  indoorWindow: PlantingWindow | null;
-  canPlantNow: boolean;
-}
 
 export interface CropRecommendation extends PlantingSchedule {
   crop: Crop;
@@ -46,26 +38,20 @@ const PENALTY_DAYS = {
   tooLittleSun: 200,
 } as const;
 
-/** Returns null when the crop has no outdoor window in `climate`. */
-export function getPlantingSchedule(crop: Crop, climate: Climate, today: LocalDate): PlantingSchedule | null {
-  const windows = getPlantingWindows(crop, climate, today);
-  const outdoorWindow = windows.find(({ kind }) => kind !== 'sowIndoors');
-  if (!outdoorWindow) return null;
-  const indoorWindow = windows.find(
-    ({ kind, startDate }) => kind === 'sowIndoors' && startDate < outdoorWindow.startDate,
-  );
-  return { outdoorWindow, indoorWindow: indoorWindow ?? null, canPlantNow: outdoorWindow.startDate <= today };
-}
-
-/** A lower cost ranks higher. */
-function getRankingCost(recommendation: CropRecommendation, today: LocalDate): number {
-  const { crop, outdoorWindow } = recommendation;
+/** Returns how little `crop` suits a beginner, whatever the date and the bed. A lower cost ranks higher. */
+export function getBeginnerCost(crop: Crop): number {
   return (
-    Math.max(0, countDaysBetween(today, outdoorWindow.startDate)) +
     crop.daysToMaturity +
     PENALTY_DAYS.difficulty[crop.difficulty] +
     (STAPLE_CROP_IDS.has(crop.id) ? 0 : PENALTY_DAYS.notStaple) +
-    (crop.type === 'flower' ? PENALTY_DAYS.flower : 0) +
+    (crop.type === 'flower' ? PENALTY_DAYS.flower : 0)
+  );
+}
+
+function getRankingCost(recommendation: CropRecommendation, climate: Climate, today: LocalDate): number {
+  return (
+    getBeginnerCost(recommendation.crop) +
+    countDaysUntilPlanting(recommendation.crop.id, climate, today) +
     (recommendation.hasEnoughSun ? 0 : PENALTY_DAYS.tooLittleSun)
   );
 }
@@ -83,6 +69,6 @@ export function recommendCrops(climate: Climate, today: LocalDate, sunClass: Sun
     .sort(
       (first, second) =>
         Number(second.canPlantNow) - Number(first.canPlantNow) ||
-        getRankingCost(first, today) - getRankingCost(second, today),
+        getRankingCost(first, climate, today) - getRankingCost(second, climate, today),
     );
 }

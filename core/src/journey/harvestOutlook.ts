@@ -1,0 +1,63 @@
+import { getGrowthProgress } from '../care/growthProgress';
+import { getPlantHarvestWindow } from '../care/plantCycle';
+import { getHemisphere, type Hemisphere } from '../climate/climate';
+import type { Climate } from '../contracts/climate';
+import type { Plant } from '../contracts/plants';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import { countDaysUntilPlanting } from './plantingSchedule';
+
+export interface UpcomingHarvest {
+  plant: Plant;
+  /** 0 once the plant should be ready. */
+  remainingDays: number;
+}
+
+/** The next event on the way to a first harvest. `remainingDays` is 0 when it is due. */
+interface HarvestOutlook {
+  nextAction: 'harvest' | 'plant';
+  cropId: string;
+  remainingDays: number;
+}
+
+function compareRemainingDays(first: { remainingDays: number }, second: { remainingDays: number }): number {
+  return first.remainingDays - second.remainingDays;
+}
+
+/** A mature perennial also waits for its harvest months. */
+function countDaysUntilHarvest(plant: Plant, today: LocalDate, hemisphere: Hemisphere): number {
+  const { dayNumber, daysToMaturity } = getGrowthProgress(plant, today);
+  const windowStartDate = getPlantHarvestWindow(plant, today, hemisphere)?.startDate ?? today;
+  return Math.max(0, daysToMaturity - (dayNumber - 1), countDaysBetween(today, windowStartDate));
+}
+
+/** Returns the most advanced growing plant of each crop, soonest first. */
+export function listUpcomingHarvests(
+  plants: readonly Plant[],
+  today: LocalDate,
+  hemisphere: Hemisphere,
+): UpcomingHarvest[] {
+  const harvests = plants
+    .filter(({ status }) => status === 'growing')
+    .map((plant) => ({ plant, remainingDays: countDaysUntilHarvest(plant, today, hemisphere) }))
+    .sort(compareRemainingDays);
+  return harvests.filter(
+    (harvest) => harvests.find(({ plant }) => plant.cropId === harvest.plant.cropId) === harvest,
+  );
+}
+
+/** Returns the soonest harvest or, while nothing grows, the soonest planting. */
+export function getHarvestOutlook(
+  plants: readonly Plant[],
+  climate: Climate,
+  today: LocalDate,
+): HarvestOutlook | null {
+  const [harvest] = listUpcomingHarvests(plants, today, getHemisphere(climate.lat));
+  if (harvest)
+    return { nextAction: 'harvest', cropId: harvest.plant.cropId, remainingDays: harvest.remainingDays };
+
+  const [planting] = plants
+    .map(({ cropId }) => ({ cropId, remainingDays: countDaysUntilPlanting(cropId, climate, today) }))
+    .filter(({ remainingDays }) => Number.isFinite(remainingDays))
+    .sort(compareRemainingDays);
+  return planting ? { nextAction: 'plant', ...planting } : null;
+}
