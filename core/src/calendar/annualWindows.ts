@@ -6,6 +6,8 @@ import { countRangeDays, DAYS_PER_WEEK, getDayIndex, shiftDayRange, type DayRang
 import { getGrowingSeason } from './growingSeason';
 import { getTemperatureRanges } from './temperatureRanges';
 
+const PERENNIAL_HEAT_TOLERANCE_C = 9;
+
 /** A window that recurs each year. `startDay` is from 1 to 365, and `endDay` exceeds 365 across New Year. */
 export interface AnnualWindow extends DayRange {
   kind: SowKind;
@@ -20,10 +22,14 @@ export function isOutsideZoneLimits(crop: Crop, zone: string): boolean {
 function getOutdoorRanges(crop: Crop, climate: Climate): DayRange[] {
   if (isOutsideZoneLimits(crop, climate.zone)) return [];
   const season = getGrowingSeason(climate);
-  if (season.coldestMeanC > crop.temperatureRangeC.max) return [];
-  return season.isMild && !isPlantedDormant(crop)
-    ? getTemperatureRanges(crop, season)
-    : getAnchoredRanges(crop, season);
+  if (!isPlantedDormant(crop))
+    return season.isMild ? getTemperatureRanges(crop, season) : getAnchoredRanges(crop, season);
+
+  const hasCoolWinter = season.coldestMeanC <= crop.temperatureRangeC.max;
+  const survivesSummer =
+    crop.lifecycle !== 'perennial' ||
+    season.warmestMeanC <= crop.temperatureRangeC.max + PERENNIAL_HEAT_TOLERANCE_C;
+  return hasCoolWinter && survivesSummer ? getAnchoredRanges(crop, season) : [];
 }
 
 function toAnnualWindow(kind: SowKind, range: DayRange): AnnualWindow {

@@ -2,6 +2,7 @@ import { DAYS_PER_YEAR } from '../climate/frostDates';
 import type { LocalDate } from '../dates/localDate';
 
 export const DAYS_PER_WEEK = 7;
+export const MONTHS_PER_YEAR = 12;
 
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];
 

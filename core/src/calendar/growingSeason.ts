@@ -1,8 +1,7 @@
 import { countGrowingDays, DAYS_PER_YEAR, getDayOfYear } from '../climate/frostDates';
 import type { Climate, MonthlyNormals } from '../contracts/climate';
-import { getDayIndex, type DayRange } from './dayRange';
+import { getDayIndex, MONTHS_PER_YEAR, type DayRange } from './dayRange';
 
-const MONTHS_PER_YEAR = 12;
 /** Below this daily mean, most crops barely grow. */
 const GROWTH_THRESHOLD_C = 10;
 /** From this daily mean, summer limits planting more than frost does. */

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { CROP_FAMILIES } from './families';
 
+export const SOW_KINDS = ['sowIndoors', 'sowOutdoors', 'transplant'] as const;
+
 export const monthSchema = z.int().min(1).max(12);
 
 const sowWindowSchema = z.strictObject({
-  kind: z.enum(['sowIndoors', 'sowOutdoors', 'transplant']),
+  kind: z.enum(SOW_KINDS),
   /** The frost date from which both week offsets count. */
   anchor: z.enum(['lastFrost', 'firstFrost']),
   startWeeksFromLastFrost: z.number(),

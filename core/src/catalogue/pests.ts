@@ -1,3 +1,4 @@
+import { MONTHS_PER_YEAR } from '../calendar/dayRange';
 import { getHemisphere, shiftMonthForHemisphere } from '../climate/climate';
 import type { Climate } from '../contracts/climate';
 import pests from './data/pests.json';
@@ -5,7 +6,6 @@ import type { Pest } from './pestSchema';
 
 export type { Pest };
 
-const MONTHS_PER_YEAR = 12;
 const MAXIMUM_COLD_ZONE = 5;
 const MAXIMUM_TEMPERATE_ZONE = 8;
 

@@ -1,2 +1,19 @@
-// SCAFFOLD
-export const calendar = { title: 'calendar' } as const;
+export const calendar = {
+  title: 'Calendar',
+  lastFrost: 'Zone {{zone}} · Last frost about {{date}}',
+  firstFrost: 'Zone {{zone}} · First frost about {{date}}',
+  frostFree: 'Zone {{zone}} · Frost is rare here',
+  search: 'Search crops',
+  closeSearch: 'Close search',
+  typeFilter: 'Type of crop',
+  types: { all: 'All', vegetable: 'Veg', herb: 'Herbs', fruit: 'Fruit', flower: 'Flowers' },
+  sections: { later: 'Coming up', unsuitable: 'Hard to grow here' },
+  unsuitable: 'Not suited to your climate',
+  addCrop: 'Add {{name}}',
+  inGarden: 'In your garden',
+  emptyMonthTitle: 'Nothing to start in {{month}}',
+  emptyMonthMessage: 'A good time to plan. Tap any crop below to save it a place in your bed.',
+  noResultsTitle: 'No crops found',
+  noResultsMessage: 'Check the spelling, or try another name for it.',
+  clearFilters: 'Show all crops',
+} as const;
