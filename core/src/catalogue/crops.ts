@@ -1,14 +1,14 @@
 import type { Crop, CropRecord } from './cropSchema';
-import alliums from './data/crops/alliums.json';
-import brassicas from './data/crops/brassicas.json';
-import flowers from './data/crops/flowers.json';
-import fruitingVegetables from './data/crops/fruitingVegetables.json';
-import fruits from './data/crops/fruits.json';
-import herbs from './data/crops/herbs.json';
-import leafyGreens from './data/crops/leafyGreens.json';
-import legumes from './data/crops/legumes.json';
-import roots from './data/crops/roots.json';
-import stems from './data/crops/stems.json';
+import alliums from './data/crops/alliums.json' with { type: 'json' };
+import brassicas from './data/crops/brassicas.json' with { type: 'json' };
+import flowers from './data/crops/flowers.json' with { type: 'json' };
+import fruitingVegetables from './data/crops/fruitingVegetables.json' with { type: 'json' };
+import fruits from './data/crops/fruits.json' with { type: 'json' };
+import herbs from './data/crops/herbs.json' with { type: 'json' };
+import leafyGreens from './data/crops/leafyGreens.json' with { type: 'json' };
+import legumes from './data/crops/legumes.json' with { type: 'json' };
+import roots from './data/crops/roots.json' with { type: 'json' };
+import stems from './data/crops/stems.json' with { type: 'json' };
 import { getPartnerIds } from './pairings';
 import { PESTS } from './pests';
 

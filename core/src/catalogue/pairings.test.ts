@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getCrop, isCropId } from './crops';
-import pairingRules from './data/pairings.json';
+import pairingRules from './data/pairings.json' with { type: 'json' };
 import { findPairing, getPairingGroups } from './pairings';
 import { pairingRuleSchema } from './pairingSchema';
 

@@ -1,4 +1,4 @@
-import pairingRules from './data/pairings.json';
+import pairingRules from './data/pairings.json' with { type: 'json' };
 import type { PairingRule } from './pairingSchema';
 
 export type Pairing = Pick<PairingRule, 'relation' | 'basis' | 'reason'>;

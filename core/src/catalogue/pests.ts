@@ -1,7 +1,7 @@
 import { MONTHS_PER_YEAR } from '../calendar/dayRange';
 import { getHemisphere, shiftMonthForHemisphere } from '../climate/climate';
 import type { Climate } from '../contracts/climate';
-import pests from './data/pests.json';
+import pests from './data/pests.json' with { type: 'json' };
 import type { Pest } from './pestSchema';
 
 export type { Pest };
