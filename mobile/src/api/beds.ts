@@ -2,7 +2,9 @@ import type { Bed, BedInput } from '@plotling/core/contracts/beds';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { useAccount } from '../hooks/useAccount';
 import { useRuntime } from '../hooks/useRuntime';
+import { isTransientError } from './apiErrors';
 import { updateSnapshot } from './snapshot';
+import { SNAPSHOT_QUERY_KEY } from './snapshotQuery';
 
 function upsertBed(beds: Bed[], savedBed: Bed): Bed[] {
   return beds.some(({ id }) => id === savedBed.id)
@@ -10,8 +12,15 @@ function upsertBed(beds: Bed[], savedBed: Bed): Bed[] {
     : [...beds, savedBed];
 }
 
-/** Saving needs a connection, because the server checks the bed's version and the tier limits. */
-export function useSaveBedMutation(): UseMutationResult<Bed, Error, { bedId: string; input: BedInput }> {
+/**
+ * Saving needs a connection, because the server checks the bed's version and the tier limits.
+ * `onStored` also runs when the calling screen has closed in the meantime.
+ */
+export function useSaveBedMutation({ onStored }: { onStored?: () => void } = {}): UseMutationResult<
+  Bed,
+  Error,
+  { bedId: string; input: BedInput }
+> {
   const { apiClient } = useRuntime();
   const { writeQueue } = useAccount();
   const queryClient = useQueryClient();
@@ -21,8 +30,17 @@ export function useSaveBedMutation(): UseMutationResult<Bed, Error, { bedId: str
       await writeQueue.flushEntries();
       return (await apiClient.put<Bed>(`/beds/${bedId}`, input)).data;
     },
-    onSuccess: (savedBed) =>
-      updateSnapshot(queryClient, (snapshot) => ({ ...snapshot, beds: upsertBed(snapshot.beds, savedBed) })),
+    async onSuccess(savedBed) {
+      await updateSnapshot(queryClient, (snapshot) => ({
+        ...snapshot,
+        beds: upsertBed(snapshot.beds, savedBed),
+      }));
+      onStored?.();
+    },
+    async onError(error) {
+      // A refusal means that the cached beds or tier are out of date.
+      if (!isTransientError(error)) await queryClient.refetchQueries({ queryKey: SNAPSHOT_QUERY_KEY });
+    },
   });
 }
 

@@ -14,16 +14,22 @@ interface CellMarkerProps {
   icon: IconName;
   tone: Tone;
   cellSize: number;
+  corner?: 'topLeft' | 'topRight';
 }
 
 /** An icon in a cell's corner. Like the bed, it has the same colours in every theme. */
-export function CellMarker({ icon, tone, cellSize }: CellMarkerProps): ReactElement {
+export function CellMarker({ icon, tone, cellSize, corner = 'topRight' }: CellMarkerProps): ReactElement {
   const diameter = cellSize * MARKER_RATIO;
   const isWarning = tone === 'warning';
   return (
     <View
       aria-hidden
-      style={[styles.marker, isWarning && styles.warning, { width: diameter, height: diameter }]}
+      style={[
+        styles.marker,
+        styles[corner],
+        isWarning && styles.warning,
+        { width: diameter, height: diameter },
+      ]}
     >
       <Ionicons
         name={icon}
@@ -38,12 +44,13 @@ const styles = StyleSheet.create({
   marker: {
     position: 'absolute',
     top: '5%',
-    right: '5%',
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.round,
     backgroundColor: LIGHT_COLORS.onArtwork,
     boxShadow: shadows.card,
   },
+  topLeft: { left: '5%' },
+  topRight: { right: '5%' },
   warning: { backgroundColor: LIGHT_COLORS.sun },
 });

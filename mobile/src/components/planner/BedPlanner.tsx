@@ -1,5 +1,25 @@
 import type { Bed } from '@plotling/core/contracts/beds';
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SCREEN_MARGIN, spacing } from '../../theme/spacing';
+import { Screen } from '../layout/Screen';
+import { Column } from '../ui/Column';
+import { CanvasCaption } from './canvas/CanvasCaption';
+import { PlannerCanvas } from './canvas/PlannerCanvas';
+import { PlannerFooter } from './controls/PlannerFooter';
+import { PlannerHeader } from './controls/PlannerHeader';
+import { DragProvider } from './drag/DragProvider';
+import { PlannerSheets } from './sheets/PlannerSheets';
+import { useArranging } from './state/useArranging';
+import { useBedSaving } from './state/useBedSaving';
+import { useCropChoices } from './state/useCropChoices';
+import { usePlacement } from './state/usePlacement';
+import { usePlanEditor } from './state/usePlanEditor';
+import { usePlanIssues } from './state/usePlanIssues';
+import { PlannerContext } from './state/usePlanner';
+import { usePlannerSheets } from './state/usePlannerSheets';
+import { StatusStrip } from './status/StatusStrip';
 
 interface BedPlannerProps {
   /** Undefined plans a new bed. */
@@ -11,7 +31,43 @@ interface BedPlannerProps {
   onSaved: (bed: Bed) => void;
 }
 
-// SCAFFOLD: the whole planner including its Screen wrapper. It keeps its draft with useDraft.
-export function BedPlanner(_props: BedPlannerProps): ReactElement | null {
-  return null;
+/** The whole planner screen. */
+export function BedPlanner({ bedId, sunClass = 'full', header, onSaved }: BedPlannerProps): ReactElement {
+  const navigation = useNavigation();
+  const editor = usePlanEditor(bedId, sunClass);
+  const sheets = usePlannerSheets();
+  const placement = usePlacement(editor, sheets);
+  const arranging = useArranging(editor);
+  const crops = useCropChoices(editor.plan.sunClass);
+  const issues = usePlanIssues(editor);
+  const saving = useBedSaving(editor, onSaved);
+
+  // From iOS 26, a swipe anywhere on the screen goes back by default, which would compete with dragging.
+  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+
+  return (
+    <PlannerContext value={{ editor, sheets, placement, arranging, crops, issues, saving }}>
+      <DragProvider>
+        <Screen
+          header={<PlannerHeader journeyHeader={header} />}
+          footer={<PlannerFooter />}
+          hasFooterPanel
+          isScrollable={false}
+        >
+          <Column gap="sm" fill style={styles.content}>
+            <Column gap="xs" fill>
+              <CanvasCaption />
+              <PlannerCanvas />
+            </Column>
+            <StatusStrip />
+          </Column>
+        </Screen>
+      </DragProvider>
+      <PlannerSheets />
+    </PlannerContext>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { marginTop: -spacing.xs, paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.sm },
+});

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/layout/Screen';
-import { TabHeader } from '../../components/layout/TabHeader';
+import { BedPlanner } from '../../components/planner/BedPlanner';
+import { useRouteParams } from '../../navigation/useRouteParams';
 
-// SCAFFOLD
 export function BedPlannerScreen(): ReactElement {
-  return <Screen header={<TabHeader title="BedPlanner" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const { bedId } = useRouteParams<'BedPlanner'>();
+  return <BedPlanner bedId={bedId} onSaved={() => navigation.goBack()} />;
 }
