@@ -1,7 +1,8 @@
 import type { Climate } from '../contracts/climate';
 import type { User } from '../contracts/users';
 
-export type Hemisphere = 'north' | 'south';
+export const HEMISPHERES = ['north', 'south'] as const;
+export type Hemisphere = (typeof HEMISPHERES)[number];
 
 export function getHemisphere(lat: number): Hemisphere {
   return lat < 0 ? 'south' : 'north';
@@ -12,9 +13,9 @@ export function shiftMonthForHemisphere(month: number, hemisphere: Hemisphere): 
   return hemisphere === 'north' ? month : ((month + 5) % 12) + 1;
 }
 
-/** Returns null until onboarding has set the user's location. */
+/** Returns null until onboarding is finished. `lon` is 0 for a user who chose a zone without a location. */
 export function getUserClimate(user: Pick<User, keyof Climate>): Climate | null {
   const { zone, lat, lon, timeZone, lastFrostDate, firstFrostDate, monthlyNormals } = user;
-  if (zone === null || lat === null || lon === null || monthlyNormals === null) return null;
-  return { zone, lat, lon, timeZone, lastFrostDate, firstFrostDate, monthlyNormals };
+  if (zone === null || lat === null || monthlyNormals === null) return null;
+  return { zone, lat, lon: lon ?? 0, timeZone, lastFrostDate, firstFrostDate, monthlyNormals };
 }

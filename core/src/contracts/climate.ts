@@ -1,4 +1,7 @@
 import { z } from 'zod';
+import { createTextSchema } from './primitives';
+
+export const MAXIMUM_LOCATION_QUERY_LENGTH = 100;
 
 const LEAP_YEAR = 2000;
 const isoDateSchema = z.iso.date();
@@ -34,5 +37,41 @@ export const climateSchema = z.object({
   monthlyNormals: monthlyNormalsSchema,
 });
 
+export const climateEstimateSchema = climateSchema.extend({
+  /** Empty far from any town. */
+  placeName: z.string(),
+  /** True far from any weather station. The app then asks the user to confirm the estimate. */
+  isRough: z.boolean(),
+});
+
+const locationQuerySchema = createTextSchema(MAXIMUM_LOCATION_QUERY_LENGTH);
+const numericTextSchema = z.string().trim().min(1).transform(Number);
+
+export const climateQuerySchema = z
+  .object({
+    postcode: locationQuerySchema,
+    country: locationQuerySchema,
+    lat: numericTextSchema.pipe(latSchema),
+    lon: numericTextSchema.pipe(lonSchema),
+  })
+  .partial();
+
+export const townQuerySchema = z.object({ query: locationQuerySchema.min(1) });
+
+export const townSchema = z.object({
+  name: z.string(),
+  /** "Oregon, United States". */
+  region: z.string(),
+  /** "Portland, OR". */
+  placeName: z.string(),
+  population: z.int(),
+  lat: latSchema,
+  lon: lonSchema,
+});
+
+export type ClimateEstimate = z.infer<typeof climateEstimateSchema>;
+export type ClimateQuery = z.infer<typeof climateQuerySchema>;
+export type Coordinates = Pick<Climate, 'lat' | 'lon'>;
+export type Town = z.infer<typeof townSchema>;
 export type Climate = z.infer<typeof climateSchema>;
 export type MonthlyNormals = z.infer<typeof monthlyNormalsSchema>;

@@ -1,9 +1,12 @@
 import { z } from 'zod';
+import { HEMISPHERES } from '../climate/climate';
 import { TIERS } from '../tiers/tiers';
 import { UNIT_SYSTEMS } from '../units/units';
 import { ALERT_TYPES } from './alerts';
 import { latSchema, lonSchema, monthDaySchema, monthlyNormalsSchema, zoneSchema } from './climate';
 import { createTextSchema, idSchema, instantSchema, localDateSchema } from './primitives';
+
+export const MAXIMUM_DISPLAY_NAME_LENGTH = 60;
 
 export const userSchema = z.object({
   id: idSchema,
@@ -15,6 +18,7 @@ export const userSchema = z.object({
   mutedAlertTypes: z.array(z.enum(ALERT_TYPES)),
   zone: zoneSchema.nullable(),
   lat: latSchema.nullable(),
+  /** Null for a user who chose a zone without a location. `lat` then only carries the hemisphere. */
   lon: lonSchema.nullable(),
   placeName: z.string(),
   timeZone: z.string(),
@@ -34,7 +38,7 @@ export const userSchema = z.object({
 
 export const userChangesSchema = z
   .object({
-    displayName: createTextSchema(60),
+    displayName: createTextSchema(MAXIMUM_DISPLAY_NAME_LENGTH),
     units: z.enum(UNIT_SYSTEMS),
     mutedAlertTypes: z.array(z.enum(ALERT_TYPES)).max(ALERT_TYPES.length),
     zone: zoneSchema,
@@ -44,9 +48,16 @@ export const userChangesSchema = z
     timeZone: createTextSchema(64),
     lastFrostDate: monthDaySchema.nullable(),
     firstFrostDate: monthDaySchema.nullable(),
+    /** Replaces the user's own frost dates with the estimate. */
+    hasCustomFrostDates: z.literal(false),
+    /** Applies only to a user without a location. */
+    hemisphere: z.enum(HEMISPHERES),
   })
   .partial();
 
+export const supportContactSchema = z.object({ email: z.string().nullable() });
+
+export type SupportContact = z.infer<typeof supportContactSchema>;
 export type User = z.infer<typeof userSchema>;
 export type UserChanges = z.infer<typeof userChangesSchema>;
 

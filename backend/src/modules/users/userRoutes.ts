@@ -1,4 +1,4 @@
-import { userChangesSchema, userSchema } from '@plotling/core/contracts/users';
+import { supportContactSchema, userChangesSchema, userSchema } from '@plotling/core/contracts/users';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/httpServer';
 import { updateProfile } from './profileService';
@@ -12,4 +12,8 @@ export function registerUserRoutes(app: HttpServer, dependencies: Dependencies):
   app.patch('/me', { schema: { body: userChangesSchema, response: { 200: userSchema } } }, (request) =>
     updateProfile(request.user, request.body, dependencies),
   );
+
+  app.get('/support-contact', { schema: { response: { 200: supportContactSchema } } }, () => ({
+    email: dependencies.config.SUPPORT_AGENT_EMAILS[0] ?? null,
+  }));
 }
