@@ -1,2 +1,60 @@
-// SCAFFOLD
-export const onboarding = { title: 'onboarding' } as const;
+export const onboarding = {
+  title: 'Where do you garden?',
+  introduction: 'Your local climate decides what to plant, and when.',
+  location: {
+    label: 'Postcode or town',
+    placeholder: '55401, M5V 3L9 or Leeds',
+    required: 'Enter a postcode or the name of a town.',
+    findZone: 'Find my zone',
+    useDevice: 'Use my location',
+    chooseZone: 'Choose my zone myself',
+    denied: "Plotling can't see your location. Enter a postcode or town instead.",
+    unavailable: "Your phone couldn't find its location. Enter a postcode or town instead.",
+    unknownPostcode:
+      "That isn't a US or Canadian postcode we know. Type your town's name instead, or choose your zone below.",
+    unknownTown: "We couldn't find that town. Try a larger one nearby, or choose your zone below.",
+    chooseTown: 'Which one is yours?',
+    population: 'Pop. {{population}}',
+    unnamed: 'Your location',
+  },
+  resultTitle: 'Your growing zone',
+  startJourney: 'Start my journey',
+  zone: {
+    name: 'Zone {{zone}}',
+    choose: 'Choose your zone',
+    colder: 'Colder zone',
+    warmer: 'Warmer zone',
+    coldestNight: 'Coldest winter night: about {{temperature}}',
+    explanation: 'A zone says how cold your winters get, from 1a (arctic) to 13b (tropical).',
+    disclaimer:
+      'We estimate {{zone}} here. This is not the official USDA map, so change it if you know your zone.',
+    estimated: 'Use our estimate, zone {{zone}}',
+    roughTitle: 'This is a rough estimate',
+    roughMessage: 'We have no weather station near you. Check the zone and frost dates before you go on.',
+    withoutLocation:
+      'Planting dates will be typical for this zone. For forecasts and weather alerts, add a location in Settings.',
+  },
+  hemisphere: { label: 'Hemisphere', north: 'North of equator', south: 'South of equator' },
+  season: {
+    title: 'Growing season',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
+    allYear: 'All year',
+    chartLabel: 'Monthly temperatures, from lows of {{lowest}} to highs of {{highest}}',
+    legend: {
+      metric: 'Typical highs and lows in °C. Green is frost-free.',
+      us: 'Typical highs and lows in °F. Green is frost-free.',
+    },
+  },
+  frost: {
+    title: 'Frost dates',
+    last: 'Last frost',
+    first: 'First frost',
+    none: 'None',
+    edit: '{{label}}, {{date}}. Edit',
+    explanation:
+      'In a typical year, frost ends and returns around these dates. Your planting calendar counts from them.',
+    hasFrost: 'My garden gets frost',
+    useEstimate: 'Use the estimated dates',
+  },
+} as const;

@@ -1,2 +1,105 @@
-// SCAFFOLD
-export const plans = { title: 'plans' } as const;
+import type { Feature, TierGate } from '@plotling/core/tiers/tiers';
+
+export const plans = {
+  title: 'Plans',
+  currentPlan: 'Your plan',
+  chooseTitle: 'Grow a little more',
+  compareTitle: 'Compare plans',
+  downgradeNote: 'If you move to a smaller plan, everything you have grown and logged stays readable.',
+  continueWith: 'Continue with {{tier}}',
+  restore: 'Restore purchases',
+  notNow: 'Not now',
+  gateTitles: {
+    beds: 'Room for another bed',
+    plants: 'Room for more plants',
+    dailyQuestions: 'Ask the coach more',
+    photoPestId: 'Identify pests by photo',
+    droughtAlerts: 'Get drought alerts',
+    harvestPredictions: 'See your harvest dates',
+    growthMonitoring: 'Track plant health',
+    frostAlerts: 'Get frost alerts',
+    pestAlerts: 'Get pest warnings',
+    fertiliserAlerts: 'Get feeding reminders',
+    anomalyAlerts: 'Get growth alerts',
+    seasonSummary: 'Sum up your season',
+    export: 'Export your garden',
+    prioritySupport: 'Get priority support',
+  } satisfies Record<TierGate, string>,
+  limitMessages: {
+    beds_one: '{{tier}} includes {{count}} bed. Choose a plan to add more.',
+    beds_other: '{{tier}} includes {{count}} beds. Choose a plan to add more.',
+    plants: '{{tier}} includes {{count}} plants. Choose a plan to add more.',
+    dailyQuestions: '{{tier}} includes {{count}} questions a day. Choose a plan, or ask again tomorrow.',
+  },
+  featureMessages: {
+    photoPestId: 'Show the coach a leaf or a bug, and learn what to do about it.',
+    droughtAlerts: 'Hear about a dry week in time to water deeply.',
+    harvestPredictions: 'Know when each plant should be at its best.',
+    growthMonitoring: 'One photo a week gives each plant a health score and a trend.',
+    frostAlerts: 'Hear about a cold night in time to cover tender plants.',
+    pestAlerts: 'Know which pests are in season for your crops.',
+    fertiliserAlerts: 'Get a nudge when the soil is running low.',
+    anomalyAlerts: 'Hear straight away when a weekly photo shows trouble.',
+    seasonSummary: 'See what went well, and what to try next year.',
+    export: 'Save your beds, care and harvests as spreadsheet files.',
+    prioritySupport: 'Write to us from the app, and a person will answer.',
+  } satisfies Record<Feature, string>,
+  tierSummaries: {
+    free: '{{beds}} bed, {{plants}} plants, {{dailyQuestions}} questions a day. The full journey, streaks and badges.',
+    grower:
+      '{{beds}} beds, {{plants}} plants, {{dailyQuestions}} questions a day. Drought and harvest alerts, photo pest ID and growth monitoring.',
+    cultivator: 'No limits. Frost and every other alert, season summaries, export, priority support.',
+  },
+  gateNames: {
+    beds: 'Beds',
+    plants: 'Plants',
+    dailyQuestions: 'Questions a day',
+    photoPestId: 'Photo pest ID',
+    droughtAlerts: 'Drought alerts',
+    harvestPredictions: 'Harvest predictions',
+    growthMonitoring: 'Growth monitoring',
+    frostAlerts: 'Frost alerts',
+    pestAlerts: 'Pest warnings',
+    fertiliserAlerts: 'Fertiliser reminders',
+    anomalyAlerts: 'Growth alerts',
+    seasonSummary: 'Season summaries',
+    export: 'Data export',
+    prioritySupport: 'Priority support',
+  } satisfies Record<TierGate, string>,
+  table: {
+    essentials: 'Journey, streaks and badges',
+    unlimited: 'No limit',
+    included: 'Included',
+    excluded: 'Not included',
+  },
+  usage: {
+    limited: '{{name}}: {{usedCount}} of {{limit}}',
+    unlimited: '{{name}}: {{usedCount}}, no limit',
+    overLimit: "You're over this plan's limit. Everything stays, but you can't add more.",
+  },
+  planChanged: 'Your plan has changed. Pull down on Today to refresh, then try again.',
+  notices: {
+    cancelled: "Purchase cancelled. You haven't been charged.",
+    failed: "The store couldn't complete that purchase. Please try again.",
+    nothingToRestore: "We found no other purchases. You're on {{tier}}.",
+  },
+  results: {
+    success: {
+      title: 'Welcome to {{tier}}',
+      message: 'Thank you! Everything in your new plan is ready to use.',
+    },
+    restored: { title: '{{tier}} is back', message: 'We found your plan and restored it on this phone.' },
+    pending: {
+      title: 'Waiting for the store',
+      message: 'Your purchase needs approval. {{tier}} unlocks as soon as it goes through.',
+    },
+    unavailable: {
+      title: "{{tier}} isn't on sale here yet",
+      message: "This version of Plotling can't take payments, so you haven't been charged.",
+    },
+  },
+  contact: {
+    title: 'Write to us to change your plan',
+    missing: 'Ask whoever runs your Plotling service to change your plan.',
+  },
+} as const;
