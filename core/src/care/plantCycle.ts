@@ -33,6 +33,24 @@ export function isCropDormant(cropId: string, date: LocalDate, hemisphere: Hemis
   return getCrop(cropId).dormantMonths.includes(shiftMonthForHemisphere(getMonth(date), hemisphere));
 }
 
+/** Returns the date of planting or of the end of the last dormancy, or null unless the plant is in active growth. */
+export function getActiveSinceDate(plant: Plant, today: LocalDate, hemisphere: Hemisphere): LocalDate | null {
+  const { cropId, status, plantedOn } = plant;
+  if (status !== 'growing' || plantedOn === null || isCropDormant(cropId, today, hemisphere)) return null;
+  const dormancyEndDates = getCrop(cropId).dormantMonths.map((northernMonth) => {
+    const month = shiftMonthForHemisphere(northernMonth, hemisphere);
+    const year = month < getMonth(today) ? getYear(today) : getYear(today) - 1;
+    // Date counts months from 0, so this is the first day of the following month.
+    return toLocalDate(new Date(year, month, 1));
+  });
+  return dormancyEndDates.reduce(getLaterDate, plantedOn);
+}
+
+/** Returns each crop id once, in the order of `plants`. */
+export function getCropIds(plants: readonly Pick<Plant, 'cropId'>[]): string[] {
+  return [...new Set(plants.map(({ cropId }) => cropId))];
+}
+
 /** Returns the first run of `monthCount` months from `firstMonth` that ends on or after `earliestDate`. */
 function getYearlyWindow(firstMonth: number, monthCount: number, earliestDate: LocalDate): DateRange {
   for (let year = getYear(earliestDate) - 1; ; year++) {
@@ -70,11 +88,13 @@ export function applyPlantChanges(plant: Plant, changes: PlantChanges, today: Lo
   const status =
     changes.status ?? (plant.status === 'planned' && changes.plantedOn ? 'growing' : plant.status);
   const defaultPlantedOn = status === 'removed' ? null : today;
+  const plantedOn = status === 'planned' ? null : (changes.plantedOn ?? plant.plantedOn ?? defaultPlantedOn);
+  const endedOn = getLaterDate(plant.endedOn ?? changes.endedOn ?? today, plantedOn);
   return {
     ...plant,
     status,
     variety: changes.variety ?? plant.variety,
-    plantedOn: status === 'planned' ? null : (changes.plantedOn ?? plant.plantedOn ?? defaultPlantedOn),
-    endedOn: isLivingPlant({ status }) ? null : (plant.endedOn ?? today),
+    plantedOn,
+    endedOn: isLivingPlant({ status }) ? null : endedOn,
   };
 }

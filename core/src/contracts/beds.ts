@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isCropId } from '../catalogue/crops';
+import { choreLogSchema } from './care';
 import { plantSchema } from './plants';
 import { createTextSchema, idSchema, localDateSchema } from './primitives';
 
@@ -56,7 +57,9 @@ export const bedSchema = z.object({
   version: z.int(),
   /** The date of the latest water log of the bed or one of its plants. */
   lastWateredOn: localDateSchema.nullable(),
-  /** Planned and growing plants only. */
+  /** The latest log of each chore. It has no value until a chore is logged. */
+  choreLogs: z.array(choreLogSchema).nullish(),
+  /** Planned and growing plants only, except in the beds of a season. */
   plants: z.array(plantSchema),
 });
 

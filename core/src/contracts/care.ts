@@ -3,7 +3,29 @@ import { createTextSchema, idSchema, instantSchema, localDateSchema, pageQuerySc
 
 export const CARE_TYPES = ['water', 'feed', 'pestCheck', 'other'] as const;
 export const CARE_TASK_TYPES = ['water', 'feed', 'pestCheck'] as const;
+export const WINTER_CHORE_IDS = [
+  'mulchBeds',
+  'cleanTools',
+  'planRotation',
+  'checkSeeds',
+  'checkFrames',
+] as const;
+export const CHORE_IDS = [
+  'gatherSupplies',
+  'sowIndoors',
+  'prepareSoil',
+  'hardenOff',
+  ...WINTER_CHORE_IDS,
+] as const;
 export const MAXIMUM_NOTE_LENGTH = 1000;
+export const MAXIMUM_INTERVAL_DAYS = 365;
+
+export const noteSchema = createTextSchema(MAXIMUM_NOTE_LENGTH);
+export const choreLogSchema = z.object({
+  id: idSchema,
+  choreId: z.enum(CHORE_IDS),
+  localDate: localDateSchema,
+});
 
 export const careLogInputSchema = z.object({
   id: idSchema,
@@ -12,7 +34,9 @@ export const careLogInputSchema = z.object({
   plantId: idSchema.nullable().default(null),
   type: z.enum(CARE_TYPES),
   at: instantSchema,
-  note: createTextSchema(MAXIMUM_NOTE_LENGTH).default(''),
+  note: noteSchema.default(''),
+  /** The preparation or winter chore that this log finishes. */
+  choreId: z.enum(CHORE_IDS).nullish(),
 });
 
 export const careLogSchema = careLogInputSchema.extend({ localDate: localDateSchema });
@@ -27,7 +51,7 @@ const careTaskInputSchema = z.object({
   id: idSchema,
   plantId: idSchema.nullable().default(null),
   type: z.enum(CARE_TASK_TYPES),
-  intervalDays: z.int().min(1).max(365),
+  intervalDays: z.int().min(1).max(MAXIMUM_INTERVAL_DAYS),
 });
 
 /** The complete routine of one bed. */
@@ -49,6 +73,8 @@ export const careTaskSchema = careTaskInputSchema.extend({
 });
 
 export type CareType = (typeof CARE_TYPES)[number];
+export type ChoreId = (typeof CHORE_IDS)[number];
+export type ChoreLog = z.infer<typeof choreLogSchema>;
 export type CareLogInput = z.infer<typeof careLogInputSchema>;
 export type CareLog = z.infer<typeof careLogSchema>;
 export type CareLogQuery = z.infer<typeof careLogQuerySchema>;

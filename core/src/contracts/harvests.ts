@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { MAXIMUM_NOTE_LENGTH } from './care';
-import { createTextSchema, idSchema, instantSchema, localDateSchema, pageQuerySchema } from './primitives';
+import { noteSchema } from './care';
+import { idSchema, instantSchema, localDateSchema, pageQuerySchema } from './primitives';
 
 export const MAXIMUM_HARVEST_WEIGHT_G = 1_000_000;
 export const MAXIMUM_HARVEST_COUNT = 10_000;
@@ -13,7 +13,7 @@ const harvestFieldsSchema = z.object({
   weightG: z.int().min(0).max(MAXIMUM_HARVEST_WEIGHT_G).default(0),
   /** 0 when the harvest was not counted. */
   count: z.int().min(0).max(MAXIMUM_HARVEST_COUNT).default(0),
-  note: createTextSchema(MAXIMUM_NOTE_LENGTH).default(''),
+  note: noteSchema.default(''),
 });
 
 export const harvestInputSchema = harvestFieldsSchema.refine(

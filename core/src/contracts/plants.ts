@@ -2,6 +2,9 @@ import { z } from 'zod';
 import { createTextSchema, idSchema, localDateSchema } from './primitives';
 
 export const PLANT_STATUSES = ['planned', 'growing', 'harvested', 'removed'] as const;
+export const MAXIMUM_VARIETY_LENGTH = 60;
+
+export const varietySchema = createTextSchema(MAXIMUM_VARIETY_LENGTH);
 
 export const plantSchema = z.object({
   id: idSchema,
@@ -23,7 +26,9 @@ export const plantChangesSchema = z
   .object({
     status: z.enum(PLANT_STATUSES),
     plantedOn: localDateSchema.nullable(),
-    variety: createTextSchema(60),
+    /** The date of a change to `harvested` or `removed`. Defaults to today. */
+    endedOn: localDateSchema,
+    variety: varietySchema,
   })
   .partial();
 

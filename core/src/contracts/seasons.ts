@@ -13,4 +13,7 @@ export const seasonSchema = z.object({
   summary: z.string().nullable(),
 });
 
+/** Naming the season to close makes the request repeatable. */
+export const seasonStartSchema = z.object({ previousSeasonId: idSchema });
+
 export type Season = z.infer<typeof seasonSchema>;

@@ -1,7 +1,14 @@
 import { getHemisphere, type Hemisphere } from '../climate/climate';
 import type { Climate } from '../contracts/climate';
 import type { Season } from '../contracts/seasons';
-import { addLocalDays, getMonth, getYear, type DateRange, type LocalDate } from '../dates/localDate';
+import {
+  addLocalDays,
+  getLaterDate,
+  getMonth,
+  getYear,
+  type DateRange,
+  type LocalDate,
+} from '../dates/localDate';
 
 const FIRST_MONTH_OF_SOUTHERN_SEASON = 7;
 const DAYS_FROM_SEASON_START_TO_LAST_FROST = 56;
@@ -16,9 +23,41 @@ function getSeasonYear(date: LocalDate, hemisphere: Hemisphere): number {
 }
 
 /** Returns "2027" in the north and "2027–28" in the south, where summer crosses New Year. */
-export function getSeasonName(startDate: LocalDate, hemisphere: Hemisphere): string {
-  const year = getSeasonYear(startDate, hemisphere);
+function formatSeasonName(year: number, hemisphere: Hemisphere): string {
   return hemisphere === 'north' ? String(year) : `${year}–${String(year + 1).slice(2)}`;
+}
+
+/** A season that the user started early is named after a later year than its start date. */
+function getNamedYear({ name }: Season): number {
+  return Number.parseInt(name, 10);
+}
+
+export function getSeasonName(startDate: LocalDate, hemisphere: Hemisphere): string {
+  return formatSeasonName(getSeasonYear(startDate, hemisphere), hemisphere);
+}
+
+/** Keeps the name unless it has the form of the other hemisphere. */
+export function getLocalisedSeasonName(season: Season, hemisphere: Hemisphere): string {
+  const matchesHemisphere = season.name === formatSeasonName(getNamedYear(season), hemisphere);
+  return matchesHemisphere ? season.name : getSeasonName(season.startDate, hemisphere);
+}
+
+/**
+ * Returns the season that would follow if the user started it on `today`. `activeSeason` keeps at
+ * least its first day. Returns null until the gardening year of `activeSeason` has begun.
+ */
+export function getSuccessorSeason(
+  activeSeason: Season,
+  today: LocalDate,
+  hemisphere: Hemisphere,
+): Pick<Season, 'name' | 'startDate'> | null {
+  const currentYear = getSeasonYear(today, hemisphere);
+  const activeYear = getNamedYear(activeSeason);
+  if (activeYear > currentYear) return null;
+  return {
+    name: formatSeasonName(Math.max(activeYear + 1, currentYear), hemisphere),
+    startDate: getLaterDate(today, addLocalDays(activeSeason.startDate, 1)),
+  };
 }
 
 /** Returns the start of indoor sowing in the next gardening year, or that year's first day if it is later. */

@@ -1,5 +1,5 @@
 import type { TokenPair } from '@plotling/core/contracts/auth';
-import axios, { isAxiosError, type AxiosInstance } from 'axios';
+import axios, { isAxiosError, type AxiosInstance, type InternalAxiosRequestConfig } from 'axios';
 import { jwtDecode } from 'jwt-decode';
 import type { Clock } from '../device/deviceServices';
 
@@ -20,6 +20,14 @@ function isExpired(accessToken: string, clock: Clock): boolean {
   return jwtDecode<{ exp: number }>(accessToken).exp * 1000 - EXPIRY_MARGIN_MS <= clock.getNow().getTime();
 }
 
+function getUserId(accessToken: string): string | undefined {
+  return jwtDecode(accessToken).sub;
+}
+
+function getSentToken({ headers }: InternalAxiosRequestConfig): string | undefined {
+  return headers.Authorization?.toString().replace('Bearer ', '');
+}
+
 /**
  * Returns a client that sends the access token. After a 401 it refreshes once and repeats the request.
  * Concurrent requests share one refresh. Only a further 401 ends the session.
@@ -28,7 +36,7 @@ export function createApiClient(apiUrl: string, session: TokenSource, clock: Clo
   const defaults = { baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS };
   const plainClient = axios.create(defaults);
   const client = axios.create(defaults);
-  let pendingRefresh: Promise<TokenPair> | null = null;
+  const pendingRefreshByToken = new Map<string, Promise<TokenPair>>();
 
   /** Does nothing if the user has signed out or switched account since `usedTokens` were read. */
   async function replaceTokens(usedTokens: TokenPair, nextTokens: TokenPair | null): Promise<void> {
@@ -49,10 +57,12 @@ export function createApiClient(apiUrl: string, session: TokenSource, clock: Clo
   }
 
   function refreshTokens(tokens: TokenPair): Promise<TokenPair> {
-    pendingRefresh ??= requestTokens(tokens).finally(() => {
-      pendingRefresh = null;
-    });
-    return pendingRefresh;
+    const { refreshToken } = tokens;
+    const refresh =
+      pendingRefreshByToken.get(refreshToken) ??
+      requestTokens(tokens).finally(() => pendingRefreshByToken.delete(refreshToken));
+    pendingRefreshByToken.set(refreshToken, refresh);
+    return refresh;
   }
 
   client.interceptors.request.use(async (request) => {
@@ -68,7 +78,11 @@ export function createApiClient(apiUrl: string, session: TokenSource, clock: Clo
     const request = isAxiosError(error) ? error.config : undefined;
     if (!tokens || !request || !isUnauthorised(error)) throw error;
 
-    const nextTokens = await refreshTokens(tokens);
+    // A request from before a change of account must not be repeated as the new user.
+    const sentToken = getSentToken(request);
+    if (!sentToken || getUserId(sentToken) !== getUserId(tokens.accessToken)) throw error;
+
+    const nextTokens = sentToken === tokens.accessToken ? await refreshTokens(tokens) : tokens;
     request.headers.setAuthorization(`Bearer ${nextTokens.accessToken}`);
     return plainClient
       .request(request)

@@ -54,8 +54,9 @@ function serialiseCache(cache: PersistedClient): string {
       ...query,
       state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
     };
-    byteCount += new TextEncoder().encode(JSON.stringify(storedQuery)).length;
-    if (byteCount > MAXIMUM_CACHE_BYTES) break;
+    const queryByteCount = new TextEncoder().encode(JSON.stringify(storedQuery)).length;
+    if (byteCount + queryByteCount > MAXIMUM_CACHE_BYTES) continue;
+    byteCount += queryByteCount;
     queries.push(storedQuery);
   }
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });

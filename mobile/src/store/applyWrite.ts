@@ -4,8 +4,9 @@ import type { PlantChanges } from '@plotling/core/contracts/plants';
 import type { Snapshot } from '@plotling/core/contracts/snapshot';
 import { getInstantDate, type LocalDate } from '@plotling/core/dates/localDate';
 import { applyJourneyChanges } from '@plotling/core/journey/journeyProgress';
+import { getXpSourceKey } from '@plotling/core/progress/xp';
 import { createNextState } from '@reduxjs/toolkit';
-import { addCareLog, addCheckIn, addHarvest, removeCareLog, revokeXp } from './applyActivity';
+import { addCareLog, addCheckIn, addHarvest, removeCareLog, removeHarvest } from './applyActivity';
 import { applyWriteToAlerts } from './applyWriteToAlerts';
 import { applyWriteToProgress } from './applyWriteToProgress';
 import type { QueueEntry } from './syncQueue';
@@ -46,7 +47,7 @@ function applyWriteToGarden(draft: Snapshot, { payload: write, queuedAt }: Queue
     case 'createHarvest':
       return addHarvest(draft, write.harvest);
     case 'deleteHarvest':
-      return revokeXp(draft, 'harvest', write.harvestId);
+      return removeHarvest(draft, write.harvestId);
     case 'checkIn':
       return addCheckIn(draft, getInstantDate(write.at));
     case 'updatePlant':
@@ -76,4 +77,34 @@ export function applyWrite(snapshot: Snapshot, entry: QueueEntry<Write>): Snapsh
     applyWriteToGarden(draft, entry);
     applyWriteToAlerts(draft, entry.payload);
   });
+}
+
+/** Returns the XP source key of the record that `write` creates or deletes. */
+function getRecordKey(write: Write): string | null {
+  if (write.type === 'createCareLog') return getXpSourceKey('careLog', write.careLog.id);
+  if (write.type === 'deleteCareLog') return getXpSourceKey('careLog', write.careLogId);
+  if (write.type === 'createHarvest') return getXpSourceKey('harvest', write.harvest.id);
+  if (write.type === 'deleteHarvest') return getXpSourceKey('harvest', write.harvestId);
+  return null;
+}
+
+/**
+ * Applies `entries` in order. It skips a record that was created and undone before `snapshot` knew
+ * of it, which also keeps the alerts that the record would have resolved.
+ */
+export function applyWrites(snapshot: Snapshot, entries: QueueEntry<Write>[]): Snapshot {
+  const getKeys = (...types: Write['type'][]): Set<string | null> =>
+    new Set(
+      entries
+        .filter(({ payload }) => types.includes(payload.type))
+        .map(({ payload }) => getRecordKey(payload)),
+    );
+  const createdKeys = getKeys('createCareLog', 'createHarvest');
+  const deletedKeys = getKeys('deleteCareLog', 'deleteHarvest');
+  const isUndone = (key: string | null): boolean =>
+    createdKeys.has(key) &&
+    deletedKeys.has(key) &&
+    !snapshot.recentXpEntries.some(({ sourceKey }) => sourceKey === key);
+
+  return entries.filter(({ payload }) => !isUndone(getRecordKey(payload))).reduce(applyWrite, snapshot);
 }

@@ -1,8 +1,8 @@
 import type { Instant } from '@plotling/core/dates/localDate';
 import { getErrorBody, getFailureCode, isTransientError, type FailureCode } from '../api/apiErrors';
-import { readJson, type KeyValueStorage } from './storage';
+import { readQueueState, writeQueueState } from './queueStorage';
+import type { KeyValueStorage } from './storage';
 
-const QUEUE_FORMAT_VERSION = 1;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAXIMUM_RETRY_DELAY_MS = 60_000;
 
@@ -27,6 +27,8 @@ export interface SyncQueue<Payload> {
   addEntry: (entry: QueueEntry<Payload>) => Promise<void>;
   /** Sends pending entries in order. Resolves when none remains, or when one must be retried later. */
   flushEntries: () => Promise<void>;
+  /** Moves a rejected entry to the end of the queue. */
+  retryRejectedEntry: (entryId: string) => Promise<void>;
   discardRejectedEntry: (entryId: string) => Promise<void>;
   stopSending: () => void;
 }
@@ -41,6 +43,16 @@ interface SyncQueueOptions<Payload> {
   onFlushed: () => void;
 }
 
+function requeueEntry<Payload>(
+  { pending, rejected }: QueueState<Payload>,
+  entryId: string,
+): QueueState<Payload> {
+  const entries = rejected
+    .filter(({ id }) => id === entryId)
+    .map(({ id, queuedAt, payload }) => ({ id, queuedAt, payload }));
+  return { pending: [...pending, ...entries], rejected: rejected.filter(({ id }) => id !== entryId) };
+}
+
 /** Opens a persisted first-in, first-out queue of requests. */
 export async function openSyncQueue<Payload>({
   storage,
@@ -49,11 +61,7 @@ export async function openSyncQueue<Payload>({
   onStateChange,
   onFlushed,
 }: SyncQueueOptions<Payload>): Promise<SyncQueue<Payload>> {
-  const storedState = await readJson<QueueState<Payload>>(storage, storageKey);
-  let state: QueueState<Payload> = {
-    pending: storedState?.pending ?? [],
-    rejected: storedState?.rejected ?? [],
-  };
+  let state = await readQueueState<Payload>(storage, storageKey);
   let lastUpdate: Promise<unknown> = Promise.resolve();
   let activeFlush: Promise<void> | null = null;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -65,10 +73,7 @@ export async function openSyncQueue<Payload>({
   function updateState(getNextState: () => QueueState<Payload>): Promise<void> {
     const update = lastUpdate.then(async () => {
       const nextState = getNextState();
-      await storage.setItem(
-        storageKey,
-        JSON.stringify({ formatVersion: QUEUE_FORMAT_VERSION, ...nextState }),
-      );
+      await writeQueueState(storage, storageKey, nextState);
       state = nextState;
       if (!isStopped) onStateChange(state);
     });
@@ -124,6 +129,10 @@ export async function openSyncQueue<Payload>({
     flushEntries,
     async addEntry(entry) {
       await updateState(() => ({ ...state, pending: [...state.pending, entry] }));
+      void flushEntries();
+    },
+    async retryRejectedEntry(entryId) {
+      await updateState(() => requeueEntry(state, entryId));
       void flushEntries();
     },
     discardRejectedEntry: (entryId) =>

@@ -1,29 +1,44 @@
-import type { Snapshot } from '@plotling/core/contracts/snapshot';
-import type { QueryClient } from '@tanstack/react-query';
+import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
 import { SNAPSHOT_QUERY_KEY } from '../api/snapshotQuery';
 import { updateAccountState } from './accountSlice';
+import type { LocalSnapshot } from './activitySummaries';
 import { applyWrite } from './applyWrite';
+import { applyWriteToCachedHistories, HISTORY_KEY_PREFIX } from './applyWriteToHistory';
 import type { Runtime } from './runtime';
 import type { KeyValueStorage } from './storage';
-import { openSyncQueue, type SyncQueue } from './syncQueue';
+import { openSyncQueue, type QueueEntry, type SyncQueue } from './syncQueue';
 import { getWriteRequest, type Write } from './writes';
+
+/** The server's response has no `undoRecords`, so a refetch keeps the cached ones. */
+function mergeSnapshots(cachedData: unknown, nextData: unknown): unknown {
+  const undoRecords = (cachedData as LocalSnapshot | undefined)?.undoRecords ?? [];
+  return replaceEqualDeep(cachedData, { undoRecords, ...(nextData as LocalSnapshot) });
+}
+
+/** Moves the effect of `entry` into the cache before the entry leaves the queue. */
+async function cacheAcknowledgedWrite(queryClient: QueryClient, entry: QueueEntry<Write>): Promise<void> {
+  // A fetch in flight may predate the write.
+  await queryClient.cancelQueries({ queryKey: SNAPSHOT_QUERY_KEY });
+  await queryClient.cancelQueries({ queryKey: [HISTORY_KEY_PREFIX] });
+  queryClient.setQueryData<LocalSnapshot>(
+    SNAPSHOT_QUERY_KEY,
+    (snapshot) => snapshot && applyWrite(snapshot, entry),
+  );
+  applyWriteToCachedHistories(queryClient, entry.payload);
+}
 
 export function openWriteQueue(
   { apiClient, store }: Pick<Runtime, 'apiClient' | 'store'>,
   storage: KeyValueStorage,
   queryClient: QueryClient,
 ): Promise<SyncQueue<Write>> {
+  queryClient.setQueryDefaults(SNAPSHOT_QUERY_KEY, { structuralSharing: mergeSnapshots });
   return openSyncQueue<Write>({
     storage,
     storageKey: 'writeQueue',
     async sendEntry(entry) {
-      await apiClient.request(getWriteRequest(entry.payload));
-      // The entry is about to leave the queue, and a fetch in flight may predate it.
-      await queryClient.cancelQueries({ queryKey: SNAPSHOT_QUERY_KEY });
-      queryClient.setQueryData<Snapshot>(
-        SNAPSHOT_QUERY_KEY,
-        (snapshot) => snapshot && applyWrite(snapshot, entry),
-      );
+      await apiClient.request(getWriteRequest(entry));
+      await cacheAcknowledgedWrite(queryClient, entry);
     },
     onStateChange: (writeQueue) => store.dispatch(updateAccountState({ writeQueue })),
     onFlushed: () => void queryClient.invalidateQueries(),

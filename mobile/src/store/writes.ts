@@ -4,8 +4,9 @@ import type { HarvestInput } from '@plotling/core/contracts/harvests';
 import type { JourneyChanges } from '@plotling/core/contracts/journey';
 import type { PlantChanges } from '@plotling/core/contracts/plants';
 import type { PreferenceChanges } from '@plotling/core/contracts/users';
-import type { Instant } from '@plotling/core/dates/localDate';
+import { getInstantDate, type Instant } from '@plotling/core/dates/localDate';
 import type { AxiosRequestConfig } from 'axios';
+import type { QueueEntry } from './syncQueue';
 
 /** A change that works offline. These objects are stored on the phone, so a new shape needs a migration. */
 export type Write =
@@ -22,7 +23,13 @@ export type Write =
   | { type: 'updatePreferences'; changes: PreferenceChanges }
   | { type: 'acknowledgeCelebration'; celebrationId: string };
 
-export function getWriteRequest(write: Write): AxiosRequestConfig {
+/** A plant ends on the day of the user's action, however late the write syncs. */
+function addEndDate(changes: PlantChanges, queuedAt: Instant): PlantChanges {
+  const endsPlant = changes.status === 'harvested' || changes.status === 'removed';
+  return endsPlant ? { endedOn: getInstantDate(queuedAt), ...changes } : changes;
+}
+
+export function getWriteRequest({ payload: write, queuedAt }: QueueEntry<Write>): AxiosRequestConfig {
   switch (write.type) {
     case 'createCareLog':
       return { method: 'POST', url: '/care-logs', data: write.careLog };
@@ -35,7 +42,7 @@ export function getWriteRequest(write: Write): AxiosRequestConfig {
     case 'checkIn':
       return { method: 'POST', url: '/check-ins', data: { at: write.at } };
     case 'updatePlant':
-      return { method: 'PATCH', url: `/plants/${write.plantId}`, data: write.changes };
+      return { method: 'PATCH', url: `/plants/${write.plantId}`, data: addEndDate(write.changes, queuedAt) };
     case 'updateJourney':
       return { method: 'PATCH', url: '/journey', data: write.changes };
     case 'updateAlert':

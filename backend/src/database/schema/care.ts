@@ -1,4 +1,4 @@
-import { CARE_TASK_TYPES, CARE_TYPES, type CareTask } from '@plotling/core/contracts/care';
+import { CARE_TASK_TYPES, CARE_TYPES, CHORE_IDS, type CareTask } from '@plotling/core/contracts/care';
 import { date, index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { beds, plants } from './garden';
@@ -17,10 +17,12 @@ export const careLogs = pgTable(
     at: instant().notNull(),
     localDate: date().notNull(),
     note: text().notNull(),
+    choreId: text({ enum: CHORE_IDS }),
   },
   (table) => [
     index().on(table.userId, table.at, table.id),
     index().on(table.userId, table.localDate),
+    index().on(table.bedId, table.at, table.id),
     index().on(table.bedId, table.type, table.localDate),
     index().on(table.bedId, table.type, table.plantId, table.localDate),
     index().on(table.plantId, table.at),

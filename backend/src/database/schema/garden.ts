@@ -1,8 +1,9 @@
 import { SUN_CLASSES } from '@plotling/core/contracts/beds';
+import type { ChoreLog } from '@plotling/core/contracts/care';
 import { PLANT_STATUSES } from '@plotling/core/contracts/plants';
 import { SEASON_STATUSES } from '@plotling/core/contracts/seasons';
 import { sql } from 'drizzle-orm';
-import { date, index, integer, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { createOwnerColumn } from './users';
 
@@ -39,6 +40,7 @@ export const beds = pgTable(
     sunClass: text({ enum: SUN_CLASSES }).notNull(),
     version: integer().notNull(),
     lastWateredOn: date(),
+    choreLogs: jsonb().$type<ChoreLog[]>(),
     createdAt: instant().notNull(),
     /** A deleted bed keeps its row, because its logs and harvests remain. */
     deletedOn: date(),

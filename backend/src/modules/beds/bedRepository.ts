@@ -1,6 +1,6 @@
 import type { Bed } from '@plotling/core/contracts/beds';
-import type { LocalDate } from '@plotling/core/dates/localDate';
-import { and, asc, eq, isNull, sql, type SQL } from 'drizzle-orm';
+import type { DateRange, LocalDate } from '@plotling/core/dates/localDate';
+import { and, asc, eq, gte, isNull, lte, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { beds, plants } from '../../database/schema';
 
@@ -25,6 +25,25 @@ export function findBed(database: Database, userId: string, bedId: string): Prom
     where: and(matchCurrentBeds(userId), eq(beds.id, bedId)),
     ...BEDS_WITH_PLANTS,
   });
+}
+
+/** Returns every bed, deleted or not, with the plants that were in its soil on a day of `range`. */
+export function findBedsInDateRange(database: Database, userId: string, range: DateRange): Promise<Bed[]> {
+  const wasInSoil = and(
+    lte(plants.plantedOn, range.endDate),
+    or(isNull(plants.endedOn), gte(plants.endedOn, range.startDate)),
+  );
+  return database.query.beds.findMany({
+    where: eq(beds.userId, userId),
+    orderBy: BEDS_WITH_PLANTS.orderBy,
+    with: {
+      plants: { where: wasInSoil, orderBy: [asc(plants.plantedOn), asc(plants.cellY), asc(plants.cellX)] },
+    },
+  });
+}
+
+export async function moveBedsToSeason(database: Database, userId: string, seasonId: string): Promise<void> {
+  await database.update(beds).set({ seasonId }).where(matchCurrentBeds(userId));
 }
 
 /** Also finds a deleted bed. */

@@ -23,25 +23,52 @@ export async function refreshLastFedDates(database: Database, { bedId, plantId }
     where bed_id = ${bedId} and ${plantId ? sql`id = ${plantId}` : sql`ended_on is null`}`);
 }
 
-/** A whole-bed log completes every task of its type in the bed. A plant's log completes only that plant's task. */
-export async function refreshTaskLogs(database: Database, { bedId, plantId }: CareTarget): Promise<void> {
+/** The value of `recent_logs` for the row aliased as `task`. */
+const RECENT_TASK_LOGS = sql`(
+  select coalesce(jsonb_agg(jsonb_build_object('id', id, 'localDate', local_date) order by local_date desc), '[]')
+  from (
+    (select id, local_date from care_logs
+     where bed_id = task.bed_id and type = task.type and plant_id is null order by local_date desc limit 2)
+    union all
+    (select id, local_date from care_logs
+     where bed_id = task.bed_id and type = task.type and plant_id = task.plant_id order by local_date desc limit 2)
+  ) logs)`;
+
+export async function refreshRoutineLogs(database: Database, bedId: string): Promise<void> {
+  await database.execute(
+    sql`update care_tasks task set recent_logs = ${RECENT_TASK_LOGS} where bed_id = ${bedId}`,
+  );
+}
+
+/**
+ * A whole-bed log completes every task of its type in the bed, and a plant's log only that plant's task.
+ * Completing a task ends a snooze that is still running.
+ */
+async function refreshCompletedTasks(
+  database: Database,
+  { bedId, plantId, type, localDate }: CareLog,
+): Promise<void> {
   await database.execute(sql`
     update care_tasks task
-    set recent_logs = (
-      select coalesce(jsonb_agg(jsonb_build_object('id', id, 'localDate', local_date) order by local_date desc), '[]')
-      from (
-        (select id, local_date from care_logs
-         where bed_id = task.bed_id and type = task.type and plant_id is null order by local_date desc limit 2)
-        union all
-        (select id, local_date from care_logs
-         where bed_id = task.bed_id and type = task.type and plant_id = task.plant_id order by local_date desc limit 2)
-      ) logs)
-    where bed_id = ${bedId} ${plantId ? sql`and plant_id = ${plantId}` : sql``}`);
+    set recent_logs = ${RECENT_TASK_LOGS},
+        snoozed_until = case when snoozed_until <= ${localDate} then snoozed_until end
+    where bed_id = ${bedId} and type = ${type} ${plantId ? sql`and plant_id = ${plantId}` : sql``}`);
+}
+
+async function refreshChoreLogs(database: Database, bedId: string): Promise<void> {
+  await database.execute(sql`
+    update beds
+    set chore_logs = (
+      select jsonb_agg(jsonb_build_object('id', id, 'choreId', chore_id, 'localDate', local_date))
+      from (select distinct on (chore_id) id, chore_id, local_date from care_logs
+            where bed_id = ${bedId} and chore_id is not null order by chore_id, local_date desc) logs)
+    where id = ${bedId}`);
 }
 
 /** Recomputes the columns that summarise care logs, so that no read of current state scans the history. */
 export async function refreshCareSummaries(database: Database, careLog: CareLog): Promise<void> {
   if (careLog.type === 'water') await refreshLastWateredDate(database, careLog.bedId);
   if (careLog.type === 'feed') await refreshLastFedDates(database, careLog);
-  await refreshTaskLogs(database, careLog);
+  if (careLog.choreId) await refreshChoreLogs(database, careLog.bedId);
+  await refreshCompletedTasks(database, careLog);
 }

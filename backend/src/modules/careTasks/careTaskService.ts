@@ -2,7 +2,7 @@ import type { CareTask, CareTaskChanges, CareTaskInput } from '@plotling/core/co
 import type { Dependencies } from '../../dependencies';
 import { ApiError, requireRecord } from '../../http/apiError';
 import { findBed } from '../beds/bedRepository';
-import { refreshTaskLogs } from '../careLogs/careSummaryRepository';
+import { refreshRoutineLogs } from '../careLogs/careSummaryRepository';
 import { publishGardenEvent } from '../events/publishGardenEvent';
 import type { UserRow } from '../users/userRepository';
 import { runUserTransaction } from '../users/userTransaction';
@@ -30,7 +30,7 @@ export function saveRoutine(
     if ((await upsertTasks(database, tasks)) !== tasks.length) {
       throw new ApiError('conflict', 'tasks holds the id of a task in another bed');
     }
-    await refreshTaskLogs(database, { bedId, plantId: null });
+    await refreshRoutineLogs(database, bedId);
     await publishGardenEvent(transaction, { type: 'routineSaved', bedId });
     return findBedTasks(database, bedId);
   });

@@ -2,9 +2,13 @@ import { plantChangesSchema, plantSchema } from '@plotling/core/contracts/plants
 import { idParamsSchema } from '@plotling/core/contracts/primitives';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/httpServer';
-import { updatePlant } from './plantService';
+import { getPlant, updatePlant } from './plantService';
 
 export function registerPlantRoutes(app: HttpServer, dependencies: Dependencies): void {
+  app.get('/plants/:id', { schema: { params: idParamsSchema, response: { 200: plantSchema } } }, (request) =>
+    getPlant(request.user, request.params.id, dependencies),
+  );
+
   app.patch(
     '/plants/:id',
     { schema: { params: idParamsSchema, body: plantChangesSchema, response: { 200: plantSchema } } },

@@ -24,6 +24,10 @@ export async function removePlants(transaction: UserTransaction, plants: Plant[]
   await cleanUpEndedPlants(transaction, plantIds);
 }
 
+export function getPlant(user: UserRow, plantId: string, { database }: Dependencies): Promise<Plant> {
+  return requireOwnPlant({ database, user }, plantId);
+}
+
 export function updatePlant(
   user: UserRow,
   plantId: string,
@@ -33,6 +37,7 @@ export function updatePlant(
   return runUserTransaction(user, dependencies, async (transaction) => {
     const storedPlant = await requireOwnPlant(transaction, plantId);
     if (changes.plantedOn) assertNotFuture('plantedOn', changes.plantedOn, transaction.now);
+    if (changes.endedOn) assertNotFuture('endedOn', changes.endedOn, transaction.now);
     const plant = applyPlantChanges(storedPlant, changes, transaction.today);
     if (!isLivingPlant(storedPlant) && isLivingPlant(plant)) {
       throw new ApiError(

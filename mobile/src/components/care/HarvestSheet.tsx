@@ -1,5 +1,7 @@
 import type { Plant } from '@plotling/core/contracts/plants';
 import type { ReactElement } from 'react';
+import { useLatestValue } from '../../hooks/useLatestValue';
+import { HarvestFormSheet } from './HarvestFormSheet';
 
 interface HarvestSheetProps {
   /** Null closes the sheet. */
@@ -9,7 +11,12 @@ interface HarvestSheetProps {
   onLogged?: () => void;
 }
 
-// SCAFFOLD: Harvest Log.
-export function HarvestSheet(_props: HarvestSheetProps): ReactElement | null {
-  return null;
+/** Harvest Log. Each plant has its own form and draft. */
+export function HarvestSheet({ plant, ...callbacks }: HarvestSheetProps): ReactElement | null {
+  const latestPlant = useLatestValue(plant);
+  return (
+    latestPlant && (
+      <HarvestFormSheet key={latestPlant.id} plant={latestPlant} isOpen={plant !== null} {...callbacks} />
+    )
+  );
 }

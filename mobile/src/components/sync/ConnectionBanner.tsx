@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { useIsOnline } from '../../hooks/useIsOnline';
-import { Banner } from '../ui/Banner';
+import { RejectedEntries } from './RejectedEntries';
+import { SyncStatusBanner } from './SyncStatusBanner';
 
-// SCAFFOLD: add the pending count, rejected entries and a failed refresh.
-export function ConnectionBanner(): ReactElement | null {
-  return useIsOnline() ? null : (
-    <Banner
-      tone="warning"
-      icon="cloud-offline-outline"
-      message="You're offline. Showing what's on this phone."
-    />
+/** Renders nothing while the app is online and in sync. */
+export function ConnectionBanner(): ReactElement {
+  return (
+    <>
+      <SyncStatusBanner />
+      <RejectedEntries />
+    </>
   );
 }

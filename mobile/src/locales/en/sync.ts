@@ -1,2 +1,31 @@
-// SCAFFOLD
-export const sync = { title: 'sync' } as const;
+export const sync = {
+  offline: "You're offline. Showing what's on this phone.",
+  offlinePending_one: "You're offline. 1 change will sync when you're back.",
+  offlinePending_other: "You're offline. {{count}} changes will sync when you're back.",
+  pending_one: '1 change is waiting to sync.',
+  pending_other: '{{count}} changes are waiting to sync.',
+  refreshFailed: "We couldn't refresh. This may be out of date.",
+  rejected_one: "1 change couldn't be saved.",
+  rejected_other: "{{count}} changes couldn't be saved.",
+  review: 'Review',
+  rejectedTitle: 'Not saved',
+  entryDate: '{{date}}, {{time}}',
+  retry: 'Try again',
+  discard: 'Discard',
+  actionLabel: '{{action}}: {{title}}',
+  writes: {
+    createCareLog: 'Care log',
+    deleteCareLog: 'Deleting a care log',
+    createHarvest: 'Harvest',
+    deleteHarvest: 'Deleting a harvest',
+    checkIn: 'Check-in',
+    updatePlant: 'Change to a plant',
+    updateJourney: 'Journey progress',
+    updateAlert: 'Answer to an alert',
+    saveRoutine: 'Care routine',
+    updateCareTask: 'Snoozing a task',
+    updatePreferences: 'Settings',
+    acknowledgeCelebration: 'Celebration seen',
+  },
+  photo: 'Weekly photo',
+} as const;

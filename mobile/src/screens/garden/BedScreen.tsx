@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/layout/Screen';
-import { TabHeader } from '../../components/layout/TabHeader';
+import { useSnapshot } from '../../api/snapshot';
+import { BedDetail } from '../../components/garden/BedDetail';
+import { MissingBed } from '../../components/garden/MissingBed';
+import { useRouteParams } from '../../navigation/useRouteParams';
 
-// SCAFFOLD
 export function BedScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Bed" />}>{null}</Screen>;
+  const { bedId } = useRouteParams<'Bed'>();
+  const bed = useSnapshot(({ beds }) => beds.find(({ id }) => id === bedId));
+  return bed ? <BedDetail key={bedId} bed={bed} /> : <MissingBed />;
 }

@@ -1,8 +1,60 @@
+import { formatDate, formatWeekday } from '@plotling/core/dates/formatDate';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClimate, useSnapshot } from '../../api/snapshot';
+import { AlertTeaserRow } from '../../components/alerts/AlertTeaserRow';
+import { TodayAlerts } from '../../components/alerts/TodayAlerts';
+import { JourneyCard } from '../../components/journey/JourneyCard';
 import { Screen } from '../../components/layout/Screen';
 import { TabHeader } from '../../components/layout/TabHeader';
+import { WeeklyPhotoTasks } from '../../components/photos/WeeklyPhotoTasks';
+import { StreakButton } from '../../components/progress/StreakButton';
+import { TodayProgressTiles } from '../../components/progress/TodayProgressTiles';
+import { CheckInCard } from '../../components/today/CheckInCard';
+import { NoPlantsCard } from '../../components/today/NoPlantsCard';
+import { TodoSections } from '../../components/today/TodoSections';
+import { IconButton } from '../../components/ui/IconButton';
+import { WeatherCard } from '../../components/weather/WeatherCard';
+import { useRefresh } from '../../hooks/useRefresh';
+import { useToday } from '../../hooks/useToday';
 
-// SCAFFOLD
+/** Each card selects its own data, so a change to one re-renders no other. */
 export function TodayScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Today" />}>{null}</Screen>;
+  const { t } = useTranslation(['today', 'common']);
+  const navigation = useNavigation();
+  const today = useToday();
+  const { zone } = useClimate();
+  const refreshData = useRefresh();
+  const hasPlants = useSnapshot(({ beds }) => beds.some(({ plants }) => plants.length > 0));
+
+  return (
+    <Screen
+      onRefresh={refreshData}
+      header={
+        <TabHeader
+          title={t('common:tabs.Today')}
+          eyebrow={t('eyebrow', { weekday: formatWeekday(today, 'short'), date: formatDate(today), zone })}
+        >
+          <StreakButton />
+          <IconButton
+            icon="settings-outline"
+            accessibilityLabel={t('settings')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </TabHeader>
+      }
+    >
+      <TodayAlerts />
+      {!hasPlants && <JourneyCard />}
+      {!hasPlants && <NoPlantsCard />}
+      <TodoSections hasPlants={hasPlants} />
+      {hasPlants && <JourneyCard />}
+      <WeatherCard />
+      <CheckInCard />
+      <WeeklyPhotoTasks />
+      <TodayProgressTiles />
+      <AlertTeaserRow />
+    </Screen>
+  );
 }

@@ -1,0 +1,35 @@
+import type { Hemisphere } from '../climate/climate';
+import type { CareTask } from '../contracts/care';
+import type { Plant } from '../contracts/plants';
+import type { LocalDate } from '../dates/localDate';
+import { getGrowthProgress, type GrowthStage } from './growthProgress';
+import { getPlantHarvestWindow, isCropDormant } from './plantCycle';
+import { isTodoOpen, type CareTodo } from './todo';
+
+export type PlantCondition = GrowthStage | 'dormant' | 'harvested' | 'removed';
+export type PlantNeed = CareTask['type'] | 'harvest';
+
+/** Extends the growth stage with the yearly cycle: a perennial is mature only in its harvest months. */
+export function getPlantCondition(plant: Plant, today: LocalDate, hemisphere: Hemisphere): PlantCondition {
+  if (plant.status !== 'growing') return plant.status;
+  if (isCropDormant(plant.cropId, today, hemisphere)) return 'dormant';
+  const { stage } = getGrowthProgress(plant, today);
+  if (stage !== 'mature') return stage;
+  const harvestWindow = getPlantHarvestWindow(plant, today, hemisphere);
+  return harvestWindow && harvestWindow.startDate <= today ? 'mature' : 'growing';
+}
+
+/** Returns the plant's most pressing need. `bedTodos` is the result of `scheduleBedTasks`. */
+export function getPlantNeed(
+  plantId: string,
+  condition: PlantCondition,
+  bedTodos: CareTodo[],
+): PlantNeed | null {
+  if (condition === 'planned' || condition === 'dormant') return null;
+  if (condition === 'mature') return 'harvest';
+  const openTodos = bedTodos.filter(isTodoOpen);
+  const todo =
+    openTodos.find((candidate) => candidate.plantId === plantId) ??
+    openTodos.find((candidate) => candidate.plantId === null);
+  return todo?.type ?? null;
+}

@@ -1,0 +1,58 @@
+import { getHemisphere } from '../climate/climate';
+import type { Bed } from '../contracts/beds';
+import type { CareTask } from '../contracts/care';
+import type { Climate } from '../contracts/climate';
+import type { Snapshot } from '../contracts/snapshot';
+import type { LocalDate } from '../dates/localDate';
+import { scheduleBedTasks, type ScheduleContext } from './careSchedule';
+import { getPreparationTodos, getWinterTodos } from './chores';
+import { getActiveSinceDate } from './plantCycle';
+import { createTodoFields, type RoutineTodo, type Todo } from './todo';
+
+export interface TodoList {
+  /** Overdue items, then due items. A finished item keeps its index, so the list does not move under a tap. */
+  current: Todo[];
+  /** Postponed items, then the others by due date. */
+  upcoming: Todo[];
+}
+
+function getRoutineTodos(
+  bed: Bed,
+  careTasks: CareTask[],
+  { today, hemisphere }: ScheduleContext,
+): RoutineTodo[] {
+  const needsRoutine =
+    !careTasks.some(({ bedId }) => bedId === bed.id) &&
+    bed.plants.some((plant) => getActiveSinceDate(plant, today, hemisphere) !== null);
+  return needsRoutine ? [{ ...createTodoFields(bed, 'routine', today, today), kind: 'routine' }] : [];
+}
+
+function isPostponed(todo: Todo): boolean {
+  return todo.kind === 'care' && todo.reason !== null;
+}
+
+function moveToFront(todos: Todo[], isFirst: (todo: Todo) => boolean): Todo[] {
+  return [...todos.filter(isFirst), ...todos.filter((todo) => !isFirst(todo))];
+}
+
+export function getTodoList(
+  { beds, careTasks, forecast }: Pick<Snapshot, 'beds' | 'careTasks' | 'forecast'>,
+  climate: Climate,
+  today: LocalDate,
+): TodoList {
+  const context = { today, forecast, hemisphere: getHemisphere(climate.lat) };
+  const todos: Todo[] = [
+    ...beds.flatMap((bed) => scheduleBedTasks(bed, careTasks, context)),
+    ...beds.flatMap((bed) => getRoutineTodos(bed, careTasks, context)),
+    ...beds.flatMap((bed) => getPreparationTodos(bed, climate, today)),
+    ...getWinterTodos(beds, climate, today),
+  ];
+  const current = todos.filter(({ status }) => status !== 'upcoming');
+  const upcoming = todos
+    .filter(({ status }) => status === 'upcoming')
+    .sort((first, second) => first.dueOn.localeCompare(second.dueOn));
+  return {
+    current: moveToFront(current, ({ dueOn }) => dueOn < today),
+    upcoming: moveToFront(upcoming, isPostponed),
+  };
+}
