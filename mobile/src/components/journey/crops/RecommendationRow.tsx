@@ -1,0 +1,66 @@
+import type { CropRecommendation } from '@plotling/core/journey/recommendCrops';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useToday } from '../../../hooks/useToday';
+import { spacing } from '../../../theme/spacing';
+import { YearBar } from '../../crops/YearBar';
+import { CropTile } from '../../illustrations/CropTile';
+import { Column } from '../../ui/Column';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { Touchable } from '../../ui/Touchable';
+import { formatPlantingWindow } from '../formatPlantingWindow';
+
+interface RecommendationRowProps {
+  recommendation: CropRecommendation;
+  onPress: () => void;
+  trailing: ReactNode;
+}
+
+export function RecommendationRow({
+  recommendation,
+  onPress,
+  trailing,
+}: RecommendationRowProps): ReactElement {
+  const { t } = useTranslation('journey');
+  const { crop, outdoorWindow, hasEnoughSun } = recommendation;
+  const timing = formatPlantingWindow(outdoorWindow, useToday());
+  const facts = t(crop.lifecycle === 'perennial' ? 'crops.perennialFacts' : 'crops.facts', {
+    difficulty: t(`crops.difficulty.${crop.difficulty}`),
+    days: crop.daysToMaturity,
+  });
+  const sunWarning = hasEnoughSun ? null : t('crops.needsMoreSun');
+
+  return (
+    <Row>
+      <Touchable
+        accessibilityLabel={[crop.name, timing, facts, sunWarning].filter(Boolean).join(', ')}
+        onPress={onPress}
+        style={styles.details}
+      >
+        <Row gap="md">
+          <CropTile cropId={crop.id} />
+          <Column fill gap="xs">
+            <Column>
+              <Text variant="bodyStrong">{crop.name}</Text>
+              <Text variant="label">{timing}</Text>
+              <Text variant="caption" color="textMuted">
+                {facts}
+              </Text>
+              {sunWarning && (
+                <Text variant="captionStrong" color="warning">
+                  {sunWarning}
+                </Text>
+              )}
+            </Column>
+            <YearBar cropId={crop.id} />
+          </Column>
+        </Row>
+      </Touchable>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ details: { flex: 1, paddingVertical: spacing.sm } });

@@ -1,0 +1,67 @@
+import type { Crop } from '@plotling/core/catalogue/cropSchema';
+import type { SunClass } from '@plotling/core/contracts/beds';
+import { formatDate, formatMonth } from '@plotling/core/dates/formatDate';
+import { getMonth } from '@plotling/core/dates/localDate';
+import type { CropRecommendation } from '@plotling/core/journey/recommendCrops';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClimate } from '../../../api/snapshot';
+import { useToday } from '../../../hooks/useToday';
+import { CropSheet } from '../../crops/CropSheet';
+import { Banner } from '../../ui/Banner';
+import { Row } from '../../ui/Row';
+import { Tag } from '../../ui/Tag';
+import { RecommendationSection } from './RecommendationSection';
+
+interface RecommendationsProps {
+  recommendations: CropRecommendation[];
+  sunClass: SunClass;
+  /** Returns the control at the end of a crop's row. */
+  renderControl?: (crop: Crop) => ReactNode;
+}
+
+export function Recommendations({
+  recommendations,
+  sunClass,
+  renderControl,
+}: RecommendationsProps): ReactElement {
+  const { t } = useTranslation(['journey', 'common']);
+  const { zone } = useClimate();
+  const today = useToday();
+  const [openCropId, setOpenCropId] = useState<string | null>(null);
+  const [firstPlantingDate] = recommendations.map(({ outdoorWindow }) => outdoorWindow.startDate).sort();
+
+  return (
+    <>
+      <Row wrap>
+        <Tag icon="calendar" label={formatMonth(getMonth(today))} />
+        <Tag icon="location" tone="info" label={t('crops.zone', { zone })} />
+        <Tag icon="sunny" tone="warning" label={t(`common:sunClasses.${sunClass}`)} />
+      </Row>
+      {firstPlantingDate === undefined && (
+        <Banner tone="warning" icon="snow" title={t('crops.noCropsTitle')} message={t('crops.noCrops')} />
+      )}
+      {firstPlantingDate !== undefined && firstPlantingDate > today && (
+        <Banner
+          tone="info"
+          icon="time"
+          title={t('crops.outOfSeasonTitle')}
+          message={t('crops.outOfSeason', { date: formatDate(firstPlantingDate) })}
+        />
+      )}
+      <RecommendationSection
+        title={t('crops.plantNow')}
+        recommendations={recommendations.filter(({ canPlantNow }) => canPlantNow)}
+        onOpenCrop={setOpenCropId}
+        renderControl={renderControl}
+      />
+      <RecommendationSection
+        title={t('crops.comingUp')}
+        recommendations={recommendations.filter(({ canPlantNow }) => !canPlantNow)}
+        onOpenCrop={setOpenCropId}
+        renderControl={renderControl}
+      />
+      <CropSheet cropId={openCropId} onClose={() => setOpenCropId(null)} />
+    </>
+  );
+}

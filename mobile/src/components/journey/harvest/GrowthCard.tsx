@@ -1,0 +1,82 @@
+import { getGrowthProgress } from '@plotling/core/care/growthProgress';
+import { getPlantHarvestWindow } from '@plotling/core/care/plantCycle';
+import { getCrop } from '@plotling/core/catalogue/crops';
+import type { UpcomingHarvest } from '@plotling/core/journey/harvestOutlook';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useHasFeature } from '../../../api/snapshot';
+import { useHemisphere } from '../../../hooks/useHemisphere';
+import { useToday } from '../../../hooks/useToday';
+import { formatDateRange } from '../../../locales/formatDates';
+import { CropTile } from '../../illustrations/CropTile';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Column } from '../../ui/Column';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+
+interface GrowthCardProps extends UpcomingHarvest {
+  onLogHarvest: () => void;
+}
+
+export function GrowthCard({ plant, remainingDays, onLogHarvest }: GrowthCardProps): ReactElement {
+  const { t } = useTranslation('journey');
+  const today = useToday();
+  const hasPredictions = useHasFeature('harvestPredictions');
+  const harvestWindow = getPlantHarvestWindow(plant, today, useHemisphere());
+  const crop = getCrop(plant.cropId);
+  const { dayNumber, daysToMaturity, fraction } = getGrowthProgress(plant, today);
+  const isReady = remainingDays === 0;
+  const tone = isReady ? 'harvest' : 'primary';
+
+  function describeProgress(): string {
+    if (isReady) return t('harvest.ready', { day: dayNumber });
+    return fraction < 1
+      ? t('harvest.progress', { day: dayNumber, total: daysToMaturity })
+      : t('harvest.outOfSeason');
+  }
+
+  return (
+    <Card>
+      <Row gap="md">
+        <CropTile cropId={crop.id} tone={tone} />
+        <Column fill gap="xs">
+          <Column>
+            <Text variant="bodyStrong">{crop.name}</Text>
+            <Text variant="labelStrong" color={tone}>
+              {describeProgress()}
+            </Text>
+          </Column>
+          <ProgressBar
+            accessibilityLabel={t('harvest.progressLabel', { crop: crop.pluralName })}
+            progress={fraction}
+            color={tone}
+          />
+        </Column>
+      </Row>
+      <Column>
+        <Text variant="labelStrong">{t('harvest.ripeness')}</Text>
+        <Text variant="label" color="textMuted">
+          {crop.guidance.ripeness}
+        </Text>
+      </Column>
+      <Row wrap justify="space-between">
+        <Button
+          label={t('harvest.log')}
+          accessibilityLabel={t('harvest.logCrop', { crop: crop.name })}
+          icon="basket"
+          variant="tinted"
+          tone={tone}
+          isCompact
+          onPress={onLogHarvest}
+        />
+        {hasPredictions && harvestWindow && (
+          <Text variant="labelStrong" color="harvest">
+            {t('harvest.window', { dates: formatDateRange(harvestWindow) })}
+          </Text>
+        )}
+      </Row>
+    </Card>
+  );
+}

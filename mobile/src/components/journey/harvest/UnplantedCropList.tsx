@@ -1,0 +1,51 @@
+import { findNextOutdoorWindow } from '@plotling/core/calendar/plantingWindows';
+import { getCrop } from '@plotling/core/catalogue/crops';
+import type { Crop } from '@plotling/core/catalogue/cropSchema';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClimate } from '../../../api/snapshot';
+import { useToday } from '../../../hooks/useToday';
+import { CropSheet } from '../../crops/CropSheet';
+import { CropTile } from '../../illustrations/CropTile';
+import { Section } from '../../layout/Section';
+import { ListCard } from '../../ui/ListCard';
+import { ListRow } from '../../ui/ListRow';
+import { formatPlantingWindow } from '../formatPlantingWindow';
+
+/** Says when each crop can be planted and how long it then takes. */
+export function UnplantedCropList({
+  title,
+  cropIds,
+}: {
+  title: string;
+  cropIds: string[];
+}): ReactElement | null {
+  const { t } = useTranslation('journey');
+  const climate = useClimate();
+  const today = useToday();
+  const [openCropId, setOpenCropId] = useState<string | null>(null);
+
+  function describeTiming(crop: Crop): string {
+    const window = findNextOutdoorWindow(crop, climate, today);
+    const duration = t('harvest.duration', { days: crop.daysToMaturity });
+    return window ? `${formatPlantingWindow(window, today)}\n${duration}` : duration;
+  }
+
+  if (cropIds.length === 0) return null;
+  return (
+    <Section title={title}>
+      <ListCard>
+        {cropIds.map(getCrop).map((crop) => (
+          <ListRow
+            key={crop.id}
+            title={crop.name}
+            subtitle={describeTiming(crop)}
+            leading={<CropTile cropId={crop.id} />}
+            onPress={() => setOpenCropId(crop.id)}
+          />
+        ))}
+      </ListCard>
+      <CropSheet cropId={openCropId} onClose={() => setOpenCropId(null)} />
+    </Section>
+  );
+}

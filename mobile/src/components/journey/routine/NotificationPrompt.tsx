@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNotificationPermission } from '../../../api/pushes';
+import { useSnapshot } from '../../../api/snapshot';
+import { Banner } from '../../ui/Banner';
+
+export function NotificationPrompt(): ReactElement | null {
+  const { t } = useTranslation('journey');
+  const tier = useSnapshot(({ user }) => user.tier);
+  const { permission, requestPermission } = useNotificationPermission();
+
+  if (permission === undefined) return null;
+  if (permission === 'granted')
+    return <Banner tone="primary" icon="notifications" message={t('routine.notifications.granted')} />;
+  if (permission === 'denied')
+    return <Banner tone="warning" icon="notifications-off" message={t('routine.notifications.denied')} />;
+  return (
+    <Banner
+      tone="info"
+      icon="notifications"
+      title={t('routine.notifications.title')}
+      message={t(`routine.notifications.reasons.${tier}`)}
+      action={{ label: t('routine.notifications.allow'), onPress: requestPermission }}
+    />
+  );
+}

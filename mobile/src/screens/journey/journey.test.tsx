@@ -1,0 +1,97 @@
+import { buildBed, buildJourney, buildPlant, buildSnapshot, buildUser } from '@plotling/core/test/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { api, renderScreen } from '../../../test/renderScreen';
+import { JourneyStepScreen } from './JourneyStepScreen';
+
+function renderStep(step, snapshotOverrides = {}) {
+  const snapshot = buildSnapshot({ journey: buildJourney({ step }), ...snapshotOverrides });
+  return renderScreen(<JourneyStepScreen />, { snapshot, params: { step } });
+}
+
+function buildGarden(plantOverrides) {
+  return { beds: [buildBed({ plants: [buildPlant(plantOverrides)] })] };
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it.each([3, 4, 5, 6])('leads from step %d to the planner when there is no bed', async (step) => {
+  const { onNavigate } = await renderStep(step);
+
+  await pressButton('Design my bed');
+
+  expect(onNavigate).toHaveBeenCalledWith('JourneyStep', { step: 2 });
+});
+
+describe('step 1', () => {
+  it('names an AI failure', async () => {
+    api.onPost('/ai/sun').reply(503, { code: 'ai_unavailable' });
+    await renderStep(1);
+
+    await pressButton('Check my spot');
+
+    expect(await screen.findByText('Coach is unavailable')).toBeOnTheScreen();
+  });
+
+  it('discards the result when the hours change', async () => {
+    await renderStep(1);
+    await pressButton('Check my spot');
+    await pressButton('Continue on hours alone');
+
+    await pressButton('Decrease hours of sun');
+
+    expect(await screen.findByRole('button', { name: 'Check my spot' })).toBeOnTheScreen();
+  });
+});
+
+describe('step 3', () => {
+  it('explains that a full bed takes no more crops', async () => {
+    await renderStep(3, { beds: [buildBed({ widthCells: 1, lengthCells: 1, plants: [buildPlant()] })] });
+
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Choose Radish' }));
+
+    expect(await screen.findByText(/Your bed is full/)).toBeOnTheScreen();
+  });
+
+  it('keeps the choices when saving fails', async () => {
+    await renderStep(3, { beds: [buildBed()] });
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Choose Radish' }));
+
+    await pressButton('Learn to plant them');
+
+    await screen.findByText("You're offline — try again when connected.");
+    expect(screen.getByRole('checkbox', { name: 'Choose Radish' })).toBeChecked();
+  });
+});
+
+it("gives the sowing depth in the user's units in step 4", async () => {
+  await renderStep(4, { user: buildUser({ units: 'us' }), ...buildGarden({ cropId: 'radish' }) });
+
+  expect(screen.getByText(/½ in deep/)).toBeOnTheScreen();
+});
+
+describe('step 6', () => {
+  it('shows growth progress without the dated window on the Free tier', async () => {
+    await renderStep(6, buildGarden({ cropId: 'radish', plantedOn: '2027-04-30' }));
+
+    expect(screen.getByText('Day 12 of about 25')).toBeOnTheScreen();
+    expect(screen.queryByText(/20 May/)).toBeNull();
+  });
+
+  it('shows the dated window on the Grower tier', async () => {
+    await renderStep(6, {
+      user: buildUser({ tier: 'grower' }),
+      ...buildGarden({ cropId: 'radish', plantedOn: '2027-04-30' }),
+    });
+
+    expect(screen.getByText('Pick 20 May – 4 Jun')).toBeOnTheScreen();
+  });
+});
+
+it('does not complete the journey in step 7 while an earlier step remains', async () => {
+  const { getQueuedWrites } = await renderStep(7);
+
+  expect(await screen.findByText('Your badge is close')).toBeOnTheScreen();
+  expect(getQueuedWrites()).toEqual([]);
+});
