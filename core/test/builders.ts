@@ -141,6 +141,8 @@ export function buildSnapshot(overrides = {}) {
     alerts: [],
     forecast: null,
     recentXpEntries: [],
+    weeklyMissionTallies: [],
+    celebrations: [],
     ...overrides,
   };
 }

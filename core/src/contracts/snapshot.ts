@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { alertSchema } from './alerts';
 import { bedSchema } from './beds';
 import { careTaskSchema } from './care';
+import { celebrationSchema } from './celebrations';
 import { forecastSchema } from './forecast';
 import { journeyProgressSchema } from './journey';
+import { missionTallySchema } from './missions';
 import { seasonSchema } from './seasons';
 import { userSchema } from './users';
 
@@ -21,6 +23,10 @@ export const snapshotSchema = z.object({
   forecast: forecastSchema.nullable(),
   /** The most recently changed XP ledger rows. They show whether `user.xp` already includes a queued write. */
   recentXpEntries: z.array(z.object({ sourceKey: z.string(), amount: z.int() })),
+  /** The latest weeks with activity. `listMissionProgress` derives the weekly mission from them, also offline. */
+  weeklyMissionTallies: z.array(missionTallySchema),
+  /** Unacknowledged celebrations, oldest first. */
+  celebrations: z.array(celebrationSchema),
 });
 
 export type Snapshot = z.infer<typeof snapshotSchema>;

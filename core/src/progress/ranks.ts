@@ -13,5 +13,30 @@ export const RANKS = [
 
 /** Returns the rank from 1 to 10. */
 export function getRankNumber(xp: number): number {
-  return RANKS.filter((rank) => xp >= rank.minimumXp).length;
+  return Math.max(RANKS.filter((rank) => xp >= rank.minimumXp).length, 1);
+}
+
+export type Rank = (typeof RANKS)[number];
+
+export function getRank(rankNumber: number): Rank {
+  const rank = RANKS[rankNumber - 1];
+  if (!rank) throw new RangeError(`rankNumber must be from 1 to ${RANKS.length}; received ${rankNumber}`);
+  return rank;
+}
+
+interface RankProgress {
+  rankNumber: number;
+  rank: Rank;
+  /** Undefined at the highest rank. */
+  nextRank: Rank | undefined;
+  /** The share of the XP between `rank` and `nextRank` that is earned, from 0 to 1. */
+  progress: number;
+}
+
+export function getRankProgress(xp: number): RankProgress {
+  const rankNumber = getRankNumber(xp);
+  const rank = getRank(rankNumber);
+  const nextRank = RANKS[rankNumber];
+  const progress = nextRank ? (xp - rank.minimumXp) / (nextRank.minimumXp - rank.minimumXp) : 1;
+  return { rankNumber, rank, nextRank, progress };
 }

@@ -1,7 +1,7 @@
-import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import { addLocalDays, countDaysBetween, type LocalDate } from '../dates/localDate';
 
-const MAXIMUM_FREEZES = 2;
-const DAYS_PER_FREEZE = 7;
+export const MAXIMUM_FREEZES = 2;
+export const DAYS_PER_FREEZE = 7;
 
 export interface StreakState {
   streak: number;
@@ -44,4 +44,25 @@ export function extendStreak(checkpoint: StreakCheckpoint, activeDate: LocalDate
 /** `activeDates` may be in any order and may repeat. */
 export function calculateStreak(activeDates: readonly LocalDate[]): StreakCheckpoint {
   return [...activeDates].sort().reduce(extendStreak, INITIAL_STREAK_CHECKPOINT);
+}
+
+/** Returns the missed dates between the checkpoint and `date` on which a Freeze is used. */
+export function listFrozenDatesSince(
+  { lastActiveOn, freezes }: StreakCheckpoint,
+  date: LocalDate,
+): LocalDate[] {
+  if (lastActiveOn === null) return [];
+  const coveredDates = Array.from({ length: freezes }, (_, index) => addLocalDays(lastActiveOn, index + 1));
+  return coveredDates.filter((coveredDate) => coveredDate < date);
+}
+
+/** Returns the dates between `activeDates` on which a Freeze was used. */
+export function calculateFrozenDates(activeDates: readonly LocalDate[]): LocalDate[] {
+  const frozenDates = [];
+  let checkpoint = INITIAL_STREAK_CHECKPOINT;
+  for (const activeDate of [...activeDates].sort()) {
+    frozenDates.push(...listFrozenDatesSince(checkpoint, activeDate));
+    checkpoint = extendStreak(checkpoint, activeDate);
+  }
+  return frozenDates;
 }

@@ -3,6 +3,7 @@ import { alerts, forecasts } from './alerts';
 import { careTasks } from './care';
 import { beds, plants, seasons } from './garden';
 import { journeys } from './journey';
+import { celebrations, missionTallies } from './progress';
 import { users } from './users';
 import { xpEntries } from './xp';
 
@@ -14,6 +15,8 @@ export const userRelations = relations(users, ({ one, many }) => ({
   careTasks: many(careTasks),
   alerts: many(alerts),
   xpEntries: many(xpEntries),
+  missionTallies: many(missionTallies),
+  celebrations: many(celebrations),
 }));
 
 export const bedRelations = relations(beds, ({ one, many }) => ({
@@ -39,4 +42,12 @@ export const alertRelations = relations(alerts, ({ one }) => ({
 
 export const xpEntryRelations = relations(xpEntries, ({ one }) => ({
   user: one(users, { fields: [xpEntries.userId], references: [users.id] }),
+}));
+
+export const missionTallyRelations = relations(missionTallies, ({ one }) => ({
+  user: one(users, { fields: [missionTallies.userId], references: [users.id] }),
+}));
+
+export const celebrationRelations = relations(celebrations, ({ one }) => ({
+  user: one(users, { fields: [celebrations.userId], references: [users.id] }),
 }));

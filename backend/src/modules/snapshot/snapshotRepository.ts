@@ -1,9 +1,21 @@
 import { and, asc, desc, eq, isNull, sql } from 'drizzle-orm';
 import { cacheStatement, type Database } from '../../database/connection';
-import { alerts, beds, careTasks, seasons, users, xpEntries } from '../../database/schema';
+import {
+  alerts,
+  beds,
+  careTasks,
+  celebrations,
+  missionTallies,
+  seasons,
+  users,
+  xpEntries,
+} from '../../database/schema';
 import { BEDS_WITH_PLANTS } from '../beds/bedRepository';
 
 const RECENT_XP_ENTRY_COUNT = 10;
+
+/** A log can be dated tomorrow, so the latest tally may belong to next week. */
+const WEEKLY_TALLY_COUNT = 2;
 
 const getSnapshotStatement = cacheStatement((database) =>
   database.query.users
@@ -20,6 +32,17 @@ const getSnapshotStatement = cacheStatement((database) =>
           columns: { sourceKey: true, amount: true },
           orderBy: desc(xpEntries.revision),
           limit: RECENT_XP_ENTRY_COUNT,
+        },
+        missionTallies: {
+          columns: { userId: false },
+          where: eq(missionTallies.period, 'weekly'),
+          orderBy: desc(missionTallies.startDate),
+          limit: WEEKLY_TALLY_COUNT,
+        },
+        celebrations: {
+          columns: { content: true },
+          where: isNull(celebrations.acknowledgedAt),
+          orderBy: asc(celebrations.sequenceNumber),
         },
       },
     })

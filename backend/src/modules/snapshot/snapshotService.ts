@@ -7,9 +7,18 @@ import { toUser } from '../users/toUser';
 import { findSnapshotRow } from './snapshotRepository';
 
 export async function getSnapshot(userId: string, { database, clock }: Dependencies): Promise<Snapshot> {
-  const { journey, seasons, beds, careTasks, alerts, forecast, xpEntries, ...user } = requireAccount(
-    await findSnapshotRow(database, userId),
-  );
+  const {
+    journey,
+    seasons,
+    beds,
+    careTasks,
+    alerts,
+    forecast,
+    xpEntries,
+    missionTallies,
+    celebrations,
+    ...user
+  } = requireAccount(await findSnapshotRow(database, userId));
   const now = clock.getNow();
   return {
     user: toUser(user, now),
@@ -20,5 +29,7 @@ export async function getSnapshot(userId: string, { database, clock }: Dependenc
     alerts: toVisibleAlerts(user, alerts, now),
     forecast: toForecast(user, forecast, now),
     recentXpEntries: xpEntries,
+    weeklyMissionTallies: missionTallies,
+    celebrations: celebrations.map(({ content }) => content),
   };
 }

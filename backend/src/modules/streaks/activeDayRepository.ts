@@ -1,5 +1,5 @@
-import type { LocalDate } from '@plotling/core/dates/localDate';
-import { and, eq, gt, sql } from 'drizzle-orm';
+import type { DateRange, LocalDate } from '@plotling/core/dates/localDate';
+import { and, between, eq, gt, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { getSingleRow } from '../../database/rows';
 import { activeDays } from '../../database/schema';
@@ -22,10 +22,21 @@ export async function adjustActivityCount(
   return getSingleRow(rows).activityCount;
 }
 
-export async function findActiveDates(database: Database, userId: string): Promise<LocalDate[]> {
+/** Without `range`, returns every active date. */
+export async function findActiveDates(
+  database: Database,
+  userId: string,
+  range?: DateRange,
+): Promise<LocalDate[]> {
   const rows = await database
     .select({ localDate: activeDays.localDate })
     .from(activeDays)
-    .where(and(eq(activeDays.userId, userId), gt(activeDays.activityCount, 0)));
+    .where(
+      and(
+        eq(activeDays.userId, userId),
+        gt(activeDays.activityCount, 0),
+        range && between(activeDays.localDate, range.startDate, range.endDate),
+      ),
+    );
   return rows.map(({ localDate }) => localDate);
 }

@@ -30,9 +30,13 @@ export async function findXpEntry(
   return entry;
 }
 
-export async function clearXpEntry(database: Database, userId: string, sourceKey: string): Promise<void> {
+export async function updateXpEntry(
+  database: Database,
+  userId: string,
+  { sourceKey, amount }: XpEntry,
+): Promise<void> {
   await database
     .update(xpEntries)
-    .set({ amount: 0, revision: sql`default` })
+    .set({ amount, revision: sql`default` })
     .where(matchEntry(userId, sourceKey));
 }

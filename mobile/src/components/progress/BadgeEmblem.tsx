@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
+import { BADGE_ASSETS } from '../../../assets/illustrations/badges';
+import { Emblem, type EmblemProps } from './Emblem';
 
-interface BadgeEmblemProps {
-  badgeId: string;
-  size: number;
-}
+const ASSET_BY_BADGE_ID: Record<string, number> = BADGE_ASSETS;
 
-// SCAFFOLD: a badge's drawing. The journey's badge id is 'journey-complete'.
-export function BadgeEmblem(_props: BadgeEmblemProps): ReactElement | null {
-  return null;
+export function BadgeEmblem({ badgeId, ...props }: EmblemProps & { badgeId: string }): ReactElement {
+  return <Emblem asset={ASSET_BY_BADGE_ID[badgeId]} {...props} />;
 }

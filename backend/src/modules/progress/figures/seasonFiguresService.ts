@@ -1,0 +1,51 @@
+import type { SeasonFigures } from '@plotling/core/contracts/seasonFigures';
+import type { Season } from '@plotling/core/contracts/seasons';
+import { getSeasonDateRange } from '@plotling/core/seasons/seasonDates';
+import { callAiProvider } from '../../../adapters/ai/callAiProvider';
+import type { Dependencies } from '../../../dependencies';
+import { requireRecord } from '../../../http/apiError';
+import { findSeasons, updateSeason } from '../../seasons/seasonRepository';
+import { assertFeature } from '../../tiers/tierGuards';
+import type { UserRow } from '../../users/userRepository';
+import { aggregateSeasonFigures } from './seasonFiguresRepository';
+
+async function loadSeason(
+  user: UserRow,
+  seasonId: string,
+  { database }: Dependencies,
+): Promise<{ season: Season; figures: SeasonFigures }> {
+  const seasons = await findSeasons(database, user.id);
+  const season = requireRecord(
+    seasons.find(({ id }) => id === seasonId),
+    'Season',
+    seasonId,
+  );
+  const figures = await aggregateSeasonFigures(database, {
+    userId: user.id,
+    ...getSeasonDateRange(season, seasons),
+  });
+  return { season, figures };
+}
+
+export async function getSeasonFigures(
+  user: UserRow,
+  seasonId: string,
+  dependencies: Dependencies,
+): Promise<SeasonFigures> {
+  return (await loadSeason(user, seasonId, dependencies)).figures;
+}
+
+/** Replaces the season's summary. When the provider fails, the stored summary stays. */
+export async function writeSeasonSummary(
+  user: UserRow,
+  seasonId: string,
+  dependencies: Dependencies,
+): Promise<Season> {
+  assertFeature(user, 'seasonSummary');
+  const { season, figures } = await loadSeason(user, seasonId, dependencies);
+  const summary = await callAiProvider(() =>
+    dependencies.aiProvider.summariseSeason({ seasonName: season.name, units: user.units, figures }),
+  );
+  await updateSeason(dependencies.database, season.id, { summary });
+  return { ...season, summary };
+}

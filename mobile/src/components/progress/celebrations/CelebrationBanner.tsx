@@ -1,0 +1,73 @@
+import type { Celebration } from '@plotling/core/contracts/celebrations';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { SlideInUp, SlideOutUp } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { motion } from '../../../theme/motion';
+import { radii } from '../../../theme/radii';
+import { shadows } from '../../../theme/shadows';
+import { sizes, spacing } from '../../../theme/spacing';
+import { Column } from '../../ui/Column';
+import { HeroCard } from '../../ui/HeroCard';
+import { Icon } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { BadgeEmblem } from '../BadgeEmblem';
+import { RankEmblem } from '../ranks/RankEmblem';
+import { STREAK_DAY_STYLES } from '../streak/streakDayStyles';
+import { describeCelebrations, type CelebrationGroup } from './celebrationGroups';
+
+function renderEmblem(celebration: Celebration): ReactElement {
+  switch (celebration.type) {
+    case 'badge':
+      return <BadgeEmblem badgeId={celebration.badgeId} size={sizes.control} />;
+    case 'rank':
+    case 'rankCard':
+      return <RankEmblem rankNumber={celebration.rank} size={sizes.control} />;
+    case 'freeze':
+      return <IconTile {...STREAK_DAY_STYLES.frozen} size={sizes.control} />;
+    case 'mission':
+      return <IconTile icon="trophy" tone="warning" size={sizes.control} />;
+  }
+}
+
+export function CelebrationBanner({ group }: { group: CelebrationGroup }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { eyebrow, title } = describeCelebrations(group);
+  return (
+    <Animated.View
+      testID="celebration-banner"
+      entering={SlideInUp.duration(motion.sheetMs)}
+      exiting={SlideOutUp.duration(motion.standardMs)}
+      style={[styles.banner, { top: insets.top + spacing.xs }]}
+    >
+      <HeroCard>
+        <Row gap="md" style={styles.content}>
+          {renderEmblem(group[0])}
+          <Column fill>
+            <Text variant="eyebrow" color="onHeroMuted">
+              {eyebrow}
+            </Text>
+            <Text variant="bodyStrong" color="onHero">
+              {title}
+            </Text>
+          </Column>
+          <Icon name="sparkles" color="heroAccent" />
+        </Row>
+      </HeroCard>
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
+    borderRadius: radii.card,
+    boxShadow: shadows.floating,
+    pointerEvents: 'none',
+  },
+  content: { marginVertical: -spacing.xs },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from '../../ui/Card';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+
+interface ChartCardProps {
+  title: string;
+  note?: string;
+  /** The card's main figure. */
+  headline?: string;
+  children: ReactNode;
+}
+
+export function ChartCard({ title, note, headline, children }: ChartCardProps): ReactElement {
+  return (
+    <Card>
+      <Row>
+        <Text variant="bodyStrong" role="heading">
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted" align="right" fill>
+          {note}
+        </Text>
+        {headline ? <Text variant="heading">{headline}</Text> : null}
+      </Row>
+      {children}
+    </Card>
+  );
+}
