@@ -27,8 +27,7 @@ const APP_ICONS: AppIcon[] = [
   { fileName: 'icon.png', size: 1024, padding: 96, backgroundColor: '#F7F3E8' },
   { fileName: 'adaptive-icon.png', size: 1024, padding: ADAPTIVE_PADDING },
   { fileName: 'monochrome-icon.png', size: 1024, padding: ADAPTIVE_PADDING, isMonochrome: true },
-  // Android 12 and later mask the splash icon with a circle.
-  { fileName: 'splash-icon.png', size: 1024, padding: 64 },
+  { fileName: 'splash-icon.png', size: 1024, padding: 0 },
   { fileName: 'notification-icon.png', size: 96, padding: 0, isMonochrome: true },
 ];
 
