@@ -146,3 +146,29 @@ export function buildSnapshot(overrides = {}) {
     ...overrides,
   };
 }
+
+export function buildCropFigures(overrides = {}) {
+  return {
+    cropId: 'tomato',
+    plantCount: 1,
+    lostPlantCount: 0,
+    weightG: 0,
+    itemCount: 0,
+    harvestCount: 0,
+    photoCount: 0,
+    anomalyCount: 0,
+    meanScore: null,
+    ...overrides,
+  };
+}
+
+export function buildSeasonFigures(overrides = {}) {
+  return {
+    crops: [],
+    harvestMonths: [],
+    careDays: [],
+    careCounts: { water: 0, feed: 0, pestCheck: 0, other: 0 },
+    healthWeeks: [],
+    ...overrides,
+  };
+}

@@ -7,7 +7,6 @@ import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSnapshot } from '../../api/snapshot';
-import { radii } from '../../theme/radii';
 import { sizes, spacing } from '../../theme/spacing';
 import { createStyleHook } from '../../theme/theme';
 import { GardenScene } from '../illustrations/GardenScene';
