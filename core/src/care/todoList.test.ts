@@ -1,0 +1,127 @@
+import { describe, expect, it } from 'vitest';
+import { buildBed, buildCareTask, buildClimate, buildPlant } from '../../test/builders';
+import { getTodoList } from './todoList';
+
+const TODAY = '2027-05-11';
+
+function listTodos({ plants = [buildPlant()], careTasks = [], choreLogs, today = TODAY }) {
+  return getTodoList(
+    { beds: [buildBed({ plants, choreLogs })], careTasks, forecast: null },
+    buildClimate(),
+    today,
+  );
+}
+
+function buildLoggedTask(localDates, overrides = {}) {
+  return buildCareTask({
+    recentLogs: localDates.map((localDate) => ({ id: `log-${localDate}`, localDate })),
+    ...overrides,
+  });
+}
+
+function getChoreIds({ current }) {
+  return current.flatMap(({ choreId }) => choreId ?? []);
+}
+
+describe('routine tasks', () => {
+  it.each([
+    ['2027-05-08', 'overdue'],
+    ['2027-05-09', 'due'],
+    ['2027-05-10', 'upcoming'],
+    ['2027-05-11', 'done'],
+  ])('reports a 2-day task last done on %s as %s', (localDate, status) => {
+    const { current, upcoming } = listTodos({ careTasks: [buildLoggedTask([localDate])] });
+
+    expect([...current, ...upcoming]).toMatchObject([{ status }]);
+  });
+
+  it('lists an overdue task before a due one, also once it is done', () => {
+    const careTasks = [
+      buildLoggedTask(['2027-05-09']),
+      buildLoggedTask([TODAY, '2027-05-02'], { type: 'pestCheck' }),
+    ];
+
+    expect(listTodos({ careTasks }).current.map(({ type }) => type)).toEqual(['pestCheck', 'water']);
+  });
+
+  it('moves a snoozed task to its snooze date', () => {
+    const { upcoming } = listTodos({ careTasks: [buildCareTask({ snoozedUntil: '2027-05-14' })] });
+
+    expect(upcoming).toMatchObject([{ dueOn: '2027-05-14', reason: { type: 'snooze' } }]);
+  });
+
+  it('schedules the first feed one interval after planting', () => {
+    const { upcoming } = listTodos({ careTasks: [buildCareTask({ type: 'feed', intervalDays: 14 })] });
+
+    expect(upcoming).toMatchObject([{ dueOn: '2027-05-15' }]);
+  });
+
+  it('has no task for a dormant plant', () => {
+    const { current, upcoming } = listTodos({
+      plants: [buildPlant({ cropId: 'strawberry' })],
+      careTasks: [buildCareTask()],
+      today: '2028-01-15',
+    });
+
+    expect([...current, ...upcoming].filter(({ kind }) => kind === 'care')).toEqual([]);
+  });
+
+  it('does not count the dormant months as overdue', () => {
+    const { current } = listTodos({
+      plants: [buildPlant({ cropId: 'strawberry' })],
+      careTasks: [buildLoggedTask(['2027-10-01'])],
+      today: '2028-05-01',
+    });
+
+    expect(current[0].dueOn).toMatch(/^2028-0[34]-01$/);
+  });
+
+  it('asks for a routine when a growing bed has none', () => {
+    expect(listTodos({}).current).toMatchObject([{ kind: 'routine' }]);
+  });
+});
+
+describe('before planting', () => {
+  const plants = [buildPlant({ status: 'planned', plantedOn: null })];
+
+  it('offers indoor sowing in its window', () => {
+    expect(getChoreIds(listTodos({ plants, today: '2027-04-01' }))).toContain('sowIndoors');
+  });
+
+  it('offers soil preparation shortly before planting', () => {
+    expect(getChoreIds(listTodos({ plants, today: '2027-04-25' }))).toContain('prepareSoil');
+  });
+
+  it('lists planting as upcoming before its window', () => {
+    expect(listTodos({ plants, today: '2027-04-01' }).upcoming).toMatchObject([{ kind: 'planting', plants }]);
+  });
+
+  it('makes planting due in its window', () => {
+    expect(listTodos({ plants, today: '2027-05-20' }).current.at(-1)).toMatchObject({
+      kind: 'planting',
+      status: 'due',
+    });
+  });
+});
+
+describe('winter', () => {
+  const choreLogs = [{ id: 'log', choreId: 'mulchBeds', localDate: '2028-01-15' }];
+
+  it('offers two chores at a time', () => {
+    expect(getChoreIds(listTodos({ plants: [], today: '2028-01-15' }))).toEqual(['mulchBeds', 'cleanTools']);
+  });
+
+  it('shows a chore as done on the day of its log', () => {
+    expect(listTodos({ plants: [], choreLogs, today: '2028-01-15' }).current[0]).toMatchObject({
+      status: 'done',
+      careLogId: 'log',
+    });
+  });
+
+  it('replaces a finished chore on the next day', () => {
+    expect(getChoreIds(listTodos({ plants: [], choreLogs, today: '2028-01-16' }))).toEqual([
+      'cleanTools',
+      'planRotation',
+    ]);
+  });
+});

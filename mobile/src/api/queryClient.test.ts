@@ -1,0 +1,23 @@
+import { waitFor } from '@testing-library/react-native';
+import { ALWAYS_PERSISTED, createQueryClient, PERSISTED, persistQueryCache } from './queryClient';
+
+const ANDROID_ROW_LIMIT_BYTES = 2_000_000;
+
+it('persists only the listed queries that fit into one storage row', async () => {
+  const storage = { getItem: async () => null, setItem: jest.fn(), removeItem: jest.fn() };
+  const queryClient = createQueryClient();
+  await queryClient.fetchQuery({
+    queryKey: ['oversized'],
+    queryFn: () => 'x'.repeat(ANDROID_ROW_LIMIT_BYTES),
+    meta: ALWAYS_PERSISTED,
+  });
+  await queryClient.fetchQuery({ queryKey: ['small'], queryFn: () => 'data', meta: PERSISTED });
+  const stopPersisting = await persistQueryCache(queryClient, storage);
+
+  queryClient.setQueryData(['unlisted'], 'data');
+  await waitFor(() => expect(storage.setItem).toHaveBeenCalledTimes(2));
+  stopPersisting();
+
+  const { queries } = JSON.parse(storage.setItem.mock.lastCall[1]).clientState;
+  expect(queries.map(({ queryKey }) => queryKey)).toEqual([['small']]);
+});

@@ -1,0 +1,103 @@
+import { buildBed, buildCareTask, buildPlant, buildSnapshot } from '@plotling/core/test/builders';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { api, renderScreen } from '../../../test/renderScreen';
+import { TodayScreen } from './TodayScreen';
+
+const onRender = jest.fn();
+
+/** Returns the module with its component inside a Profiler. The id is the `title` prop, or else the component's name. */
+function mockWithProfiler(modulePath) {
+  const name = modulePath.split('/').at(-1);
+  const Component = jest.requireActual(modulePath)[name];
+  return {
+    [name]: (props) => (
+      <Profiler id={props.title ?? name} onRender={onRender}>
+        <Component {...props} />
+      </Profiler>
+    ),
+  };
+}
+
+jest.mock('../../components/alerts/TodayAlerts', () =>
+  mockWithProfiler('../../components/alerts/TodayAlerts'),
+);
+jest.mock('../../components/alerts/AlertTeaserRow', () =>
+  mockWithProfiler('../../components/alerts/AlertTeaserRow'),
+);
+jest.mock('../../components/journey/JourneyCard', () =>
+  mockWithProfiler('../../components/journey/JourneyCard'),
+);
+jest.mock('../../components/photos/WeeklyPhotoTasks', () =>
+  mockWithProfiler('../../components/photos/WeeklyPhotoTasks'),
+);
+jest.mock('../../components/today/CheckInCard', () => mockWithProfiler('../../components/today/CheckInCard'));
+jest.mock('../../components/today/TaskRow', () => mockWithProfiler('../../components/today/TaskRow'));
+jest.mock('../../components/weather/WeatherCard', () =>
+  mockWithProfiler('../../components/weather/WeatherCard'),
+);
+
+function renderToday(careTasks = [buildCareTask()]) {
+  return renderScreen(<TodayScreen />, {
+    snapshot: buildSnapshot({ beds: [buildBed({ plants: [buildPlant()] })], careTasks }),
+  });
+}
+
+function getWaterTask() {
+  return screen.getByRole('checkbox', { name: /^Water Kitchen bed/ });
+}
+
+it('says "1 task" for exactly one task', async () => {
+  await renderToday();
+
+  expect(screen.getByText('1 task')).toBeOnTheScreen();
+});
+
+it('re-renders no unrelated card or row when a task is tapped', async () => {
+  await renderToday([buildCareTask(), buildCareTask({ type: 'pestCheck' })]);
+  await screen.findByText('2 tasks');
+  onRender.mockClear();
+
+  fireEvent.press(getWaterTask());
+  await screen.findByText('1 of 2 done');
+
+  expect(new Set(onRender.mock.calls.map(([id]) => id))).toEqual(new Set(['Water Kitchen bed']));
+});
+
+it('logs a task once when it is tapped twice before the log is stored', async () => {
+  const { getQueuedWrites } = await renderToday();
+
+  fireEvent.press(getWaterTask());
+  fireEvent.press(getWaterTask());
+  await screen.findByText('All done for today');
+
+  expect(getQueuedWrites()).toHaveLength(1);
+});
+
+it('reopens a task after Undo', async () => {
+  await renderToday();
+  fireEvent.press(getWaterTask());
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Undo' }));
+
+  expect(await screen.findByText('1 task')).toBeOnTheScreen();
+});
+
+it('moves a snoozed task to the upcoming list', async () => {
+  await renderToday();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Options for Water Kitchen bed' }));
+  fireEvent.press(await screen.findByRole('button', { name: '3 days' }));
+
+  expect(await screen.findByText('Friday · Snoozed')).toBeOnTheScreen();
+});
+
+it('lists a rejected entry with its reason', async () => {
+  api.onPost('/care-logs').reply(400, { code: 'future_date' });
+  await renderToday();
+  fireEvent.press(getWaterTask());
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Review' }));
+
+  expect(await screen.findByText(/That date is in the future/)).toBeOnTheScreen();
+});
