@@ -1,9 +1,11 @@
 import { getPest } from '../catalogue/pests';
+import type { AlertType } from '../contracts/alerts';
 import { formatList } from '../text/formatList';
 import type { UnitSystem } from '../units/units';
 import { describeAlert, formatCropNames, type AlertContent, type AlertText } from './alertText';
 
 const MAXIMUM_TITLE_CROP_COUNT = 3;
+const TYPES_BY_URGENCY: AlertType[] = ['frost', 'drought', 'anomaly', 'harvest', 'fertiliser', 'pest'];
 
 export type Group<Item> = [Item, ...Item[]];
 
@@ -22,6 +24,18 @@ export function groupByKey<Item, Key>(items: Item[], getKey: (item: Item) => Key
 /** One user's alerts with the same key share a push and a place on Today. Each cold night has its own key. */
 export function getAlertGroupKey({ details }: AlertContent): string {
   return details.type === 'frost' ? `frost ${details.nightDate}` : details.type;
+}
+
+export function groupAlerts<Item extends AlertContent>(alerts: Item[]): Group<Item>[] {
+  return [...groupByKey(alerts, getAlertGroupKey).values()];
+}
+
+/** Sorts the most urgent alert first. Frost alerts follow the order of their nights. */
+export function compareUrgency(first: AlertContent, second: AlertContent): number {
+  return (
+    TYPES_BY_URGENCY.indexOf(first.details.type) - TYPES_BY_URGENCY.indexOf(second.details.type) ||
+    getAlertGroupKey(first).localeCompare(getAlertGroupKey(second))
+  );
 }
 
 export function describeAlertGroup(alerts: Group<AlertContent>, units: UnitSystem): AlertText {

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, isNull, notBetween, or, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, isNotNull, isNull, lte, or, sql } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { forecasts, users } from '../../database/schema';
 
@@ -25,7 +25,11 @@ export function findDueCells(
         userId ? eq(users.id, userId) : undefined,
         isNotNull(users.forecastCellKey),
         isNull(users.deletedAt),
-        or(isNull(forecasts.refreshAt), notBetween(forecasts.refreshAt, now, latestRefreshAt)),
+        or(
+          isNull(forecasts.refreshAt),
+          lte(forecasts.refreshAt, now),
+          gt(forecasts.refreshAt, latestRefreshAt),
+        ),
       ),
     );
 }
