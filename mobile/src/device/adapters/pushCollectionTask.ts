@@ -1,4 +1,27 @@
+import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { getBackgroundRuntime } from '../backgroundRuntime';
+import { collectPushes } from '../collectPushes';
 import type { DeviceServices } from '../deviceServices';
 
-// SCAFFOLD
-export function definePushCollectionTask(_services: DeviceServices): void {}
+const TASK_NAME = 'collect-pushes';
+
+/** The shortest that the library accepts. Its default is 12 hours, and the system may wait longer than either. */
+const MINIMUM_INTERVAL_MINUTES = 15;
+
+async function runTask(services: DeviceServices): Promise<BackgroundTaskResult> {
+  const runtime = await getBackgroundRuntime(services);
+  try {
+    await collectPushes(runtime);
+    return BackgroundTaskResult.Success;
+  } catch {
+    const hasSessionEnded = runtime.session.getTokens() === null;
+    if (hasSessionEnded) await services.notifications.clearNotifications();
+    return BackgroundTaskResult.Failed;
+  }
+}
+
+export function definePushCollectionTask(services: DeviceServices): void {
+  defineTask(TASK_NAME, () => runTask(services));
+  void registerTaskAsync(TASK_NAME, { minimumInterval: MINIMUM_INTERVAL_MINUTES });
+}

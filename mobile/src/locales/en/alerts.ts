@@ -1,4 +1,126 @@
 export const alerts = {
+  title: 'Alerts',
+  types: {
+    frost: { name: 'Frost', summary: 'Up to two days of warning before a cold night.' },
+    drought: { name: 'Drought', summary: 'Know before a dry week, and how much to water.' },
+    harvest: { name: 'Harvest window', summary: 'Hear when each crop is at its best.' },
+    pest: { name: 'Pest season', summary: 'See which pests are about for your crops.' },
+    fertiliser: { name: 'Fertiliser', summary: 'A nudge when a plant is due a feed.' },
+    anomaly: { name: 'Plant health', summary: 'Hear when a weekly photo shows trouble.' },
+  },
+  supportChannel: 'Support replies',
+  actions: {
+    frost: "I've covered them",
+    drought: "I've watered",
+    harvest: 'Log harvest',
+    harvestGroup: "See what's ripe",
+    pest: "I've checked",
+    fertiliser: "I've fed them",
+    anomaly: "I've checked",
+    dismiss: 'Dismiss',
+  },
+  toasts: { covered: 'Well done. Take the covers off in the morning.', dismissed: 'Alert dismissed' },
+  outcomes: {
+    dismissed: 'Dismissed',
+    confirmed: 'Done',
+    logged: 'Done',
+    rained: 'Rain arrived',
+    recovered: 'Recovered',
+    ended: 'Ended',
+  },
+  today: {
+    moreAlerts_one: '{{count}} more alert',
+    moreAlerts_other: '{{count}} more alerts',
+    moreCrops: '+{{count}}',
+    history: 'Alert history',
+    teasers: {
+      drought: { title: 'Get early warnings', message: 'Drought, frost and more' },
+      frost: { title: 'Add frost alerts', message: 'Plus pests and feeding' },
+    },
+  },
+  permission: {
+    undetermined: { message: 'Get alerts on your lock screen.', action: 'Turn on' },
+    denied: { message: 'Notifications are off, so alerts appear only on Today.', action: 'Settings' },
+  },
+  history: {
+    active: 'Active',
+    earlier: 'Earlier',
+    locked: 'More warnings',
+    showEarlier: 'Show earlier alerts',
+    emptyTitle: 'All quiet',
+    emptyMessage: 'When your garden needs you, it shows here and on Today.',
+    status: '{{date}} · {{outcome}}',
+  },
+  detail: {
+    plants_one: 'The plant',
+    plants_other: '{{count}} plants',
+    related: 'Also waiting',
+    howTo: 'What to do',
+  },
+  frost: {
+    daytime: {
+      title: 'Frost tonight, {{low}}',
+      message: 'Cover your {{crops}} before sunset. Coldest around {{time}}.',
+    },
+    overnight: {
+      title: 'Frost tonight, {{low}}',
+      message: 'Cover your {{crops}} as soon as you can. Coldest around {{time}}.',
+    },
+    morningAfter: {
+      title: 'Frost last night, {{low}}',
+      message: 'It was coldest around {{time}}. Check your {{crops}}, and lift any covers once it is mild.',
+    },
+    chartTitle: '{{weekday}} night',
+    chartLow: 'Low of {{low}}',
+    chartLabel: 'Temperature from noon to noon. The low is {{low}} around {{time}}.',
+    series: 'Forecast',
+    threshold: 'Frost risk',
+    cover: {
+      title: 'Cover to the ground',
+      text: 'Use fleece, a sheet or an upturned bucket. Keep it off the leaves, weigh down the edges and lift it in the morning.',
+    },
+    water: {
+      title: 'Water in the afternoon',
+      text: 'Damp soil holds more warmth through the night than dry soil.',
+    },
+  },
+  drought: {
+    spell_one: '{{count}} dry day',
+    spell_other: '{{count}} dry days',
+    volumes: 'Water for the week',
+    soaks: 'Two soaks of {{volume}}',
+    water: {
+      title: 'Soak, do not sprinkle',
+      text: 'Water slowly at the base of each plant, early in the morning.',
+    },
+    mulch: {
+      title: 'Keep the moisture in',
+      text: 'Spread straw or dry leaves around your plants, clear of the stems.',
+    },
+  },
+  harvest: { ripeness: 'How to tell it is ready' },
+  fertiliser: {
+    feed: {
+      title: 'Feed damp soil',
+      text: 'Use a balanced liquid feed at the strength on its label, or a handful of compost. More is not better.',
+    },
+    care: 'What this crop likes',
+  },
+  pest: {
+    signs: 'What to look for',
+    controls: 'If you find them',
+    gentlestFirst: 'Start with the gentlest fix.',
+  },
+  anomaly: {
+    inspect: {
+      title: 'Look closely',
+      text: 'Turn over a few leaves to find pests, spots or yellowing, and feel whether the soil is dry or soggy.',
+    },
+    photo: {
+      title: 'Take another photo',
+      text: 'A healthy weekly photo closes this alert. Use daylight and the same angle.',
+    },
+  },
   weather: {
     title: 'This week',
     unavailable: 'Weather data unavailable',

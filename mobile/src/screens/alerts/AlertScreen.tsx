@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { Screen } from '../../components/layout/Screen';
-import { TabHeader } from '../../components/layout/TabHeader';
+import { AlertDetail } from '../../components/alerts/detail/AlertDetail';
+import { useRouteParams } from '../../navigation/useRouteParams';
 
-// SCAFFOLD
 export function AlertScreen(): ReactElement {
-  return <Screen header={<TabHeader title="Alert" />}>{null}</Screen>;
+  const { alertId } = useRouteParams<'Alert'>();
+  // A related alert replaces this route's params. The key resets the state and the scroll position.
+  return <AlertDetail key={alertId} alertId={alertId} />;
 }

@@ -1,0 +1,70 @@
+import type { Alert } from '@plotling/core/contracts/alerts';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useQueueWrite } from '../../../hooks/useQueueWrite';
+import { useToast } from '../../../hooks/useToast';
+import { EVENT_STYLES } from '../../../theme/eventStyles';
+import { Screen } from '../../layout/Screen';
+import { StackHeader } from '../../layout/StackHeader';
+import { Button } from '../../ui/Button';
+import { Column } from '../../ui/Column';
+import { QueryFallback } from '../../ui/QueryFallback';
+import { Row } from '../../ui/Row';
+import { useAlertAction } from '../useAlertAction';
+import { AlertGuidance } from './AlertGuidance';
+import { AlertPlantList } from './AlertPlantList';
+import { AlertSummary } from './AlertSummary';
+import { RelatedAlerts } from './RelatedAlerts';
+import { useAlert } from './useAlert';
+
+const SKELETON_HEIGHTS = [110, 240, 180];
+
+export function AlertDetail({ alertId }: { alertId: string }): ReactElement {
+  const { t } = useTranslation('alerts');
+  const navigation = useNavigation();
+  const queueWrite = useQueueWrite();
+  const showToast = useToast();
+  const { alert, isOpen, query } = useAlert(alertId);
+  const { runAction, harvestSheet } = useAlertAction();
+
+  async function resolveAlert(openAlert: Alert): Promise<void> {
+    if (await runAction([openAlert])) navigation.goBack();
+  }
+
+  async function dismissAlert(): Promise<void> {
+    if (!(await queueWrite({ type: 'updateAlert', alertId, changes: { state: 'dismissed' } }))) return;
+    showToast({ message: t('toasts.dismissed') });
+    navigation.goBack();
+  }
+
+  if (!alert) {
+    return (
+      <Screen header={<StackHeader title={t('title')} />}>
+        <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />
+      </Screen>
+    );
+  }
+
+  const footer = isOpen && (
+    <Row>
+      <Button label={t('actions.dismiss')} variant="outlined" onPress={dismissAlert} />
+      <Column fill>
+        <Button
+          label={t(`actions.${alert.type}`)}
+          tone={EVENT_STYLES[alert.type].tone}
+          onPress={() => resolveAlert(alert)}
+        />
+      </Column>
+    </Row>
+  );
+  return (
+    <Screen header={<StackHeader title={t(`types.${alert.type}.name`)} />} footer={footer} hasFooterPanel>
+      <AlertSummary alert={alert} />
+      <AlertGuidance alert={alert} />
+      <AlertPlantList alert={alert} />
+      <RelatedAlerts alert={alert} />
+      {harvestSheet}
+    </Screen>
+  );
+}

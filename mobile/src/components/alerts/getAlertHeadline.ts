@@ -1,0 +1,35 @@
+import { describeAlertGroup, type Group } from '@plotling/core/alerts/alertGroups';
+import { formatCropNames, formatHour, type AlertText } from '@plotling/core/alerts/alertText';
+import type { Alert } from '@plotling/core/contracts/alerts';
+import { countDaysBetween, toLocalDate, type LocalDate } from '@plotling/core/dates/localDate';
+import { formatTemperature, type UnitSystem } from '@plotling/core/units/units';
+import { isFrostTemperature } from '@plotling/core/weather/thresholds';
+import { t } from 'i18next';
+
+const EVENING_HOUR = 17;
+const MORNING_HOUR = 7;
+
+/** Returns null unless the night starts or ends today. */
+function getNightPhase(nightDate: LocalDate, now: Date): 'daytime' | 'overnight' | 'morningAfter' | null {
+  const dayOffset = countDaysBetween(nightDate, toLocalDate(now));
+  if (dayOffset === 0) return now.getHours() < EVENING_HOUR ? 'daytime' : 'overnight';
+  if (dayOffset === 1) return now.getHours() < MORNING_HOUR ? 'overnight' : 'morningAfter';
+  return null;
+}
+
+/** Unlike a push, a screen knows when it is read, so an open frost alert can say "tonight". */
+export function getAlertHeadline(alerts: Group<Alert>, units: UnitSystem, now: Date): AlertText {
+  const [{ details, plants, outcome }] = alerts;
+  const isOpenFrost = details.type === 'frost' && outcome === null && isFrostTemperature(details.minC);
+  const phase = isOpenFrost ? getNightPhase(details.nightDate, now) : null;
+  if (!isOpenFrost || !phase) return describeAlertGroup(alerts, units);
+
+  return {
+    title: t(`frost.${phase}.title`, { ns: 'alerts', low: formatTemperature(details.minC, units) }),
+    message: t(`frost.${phase}.message`, {
+      ns: 'alerts',
+      crops: formatCropNames(plants),
+      time: formatHour(details.coldestHour),
+    }),
+  };
+}
