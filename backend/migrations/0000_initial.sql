@@ -87,6 +87,23 @@ CREATE TABLE "harvests" (
 	"note" text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "coach_messages" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"photo_key" uuid,
+	"at" timestamp(3) with time zone NOT NULL,
+	"question_id" uuid NOT NULL,
+	"details" jsonb
+);
+--> statement-breakpoint
+CREATE TABLE "coach_usages" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"used_question_count" integer NOT NULL,
+	"resets_at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "beds" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -264,6 +281,8 @@ ALTER TABLE "care_tasks" ADD CONSTRAINT "care_tasks_bed_id_beds_id_fk" FOREIGN K
 ALTER TABLE "care_tasks" ADD CONSTRAINT "care_tasks_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "harvests" ADD CONSTRAINT "harvests_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "harvests" ADD CONSTRAINT "harvests_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_messages" ADD CONSTRAINT "coach_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_usages" ADD CONSTRAINT "coach_usages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "beds" ADD CONSTRAINT "beds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "beds" ADD CONSTRAINT "beds_season_id_seasons_id_fk" FOREIGN KEY ("season_id") REFERENCES "public"."seasons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "plants" ADD CONSTRAINT "plants_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +319,9 @@ CREATE INDEX "care_tasks_bed_id_index" ON "care_tasks" USING btree ("bed_id");--
 CREATE INDEX "care_tasks_plant_id_index" ON "care_tasks" USING btree ("plant_id");--> statement-breakpoint
 CREATE INDEX "harvests_user_id_at_id_index" ON "harvests" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "harvests_plant_id_at_index" ON "harvests" USING btree ("plant_id","at");--> statement-breakpoint
+CREATE INDEX "coach_messages_user_id_at_id_index" ON "coach_messages" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "coach_messages_question_id_role_index" ON "coach_messages" USING btree ("question_id","role");--> statement-breakpoint
+CREATE INDEX "coach_messages_photo_key_index" ON "coach_messages" USING btree ("photo_key");--> statement-breakpoint
 CREATE INDEX "beds_user_id_index" ON "beds" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "beds_season_id_index" ON "beds" USING btree ("season_id");--> statement-breakpoint
 CREATE INDEX "plants_user_id_index" ON "plants" USING btree ("user_id");--> statement-breakpoint
