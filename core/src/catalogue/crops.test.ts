@@ -46,6 +46,10 @@ describe('crop catalogue', () => {
     expect(findCropIds((crop) => countOutdoorKinds(crop) !== 1)).toEqual([]);
   });
 
+  it('lists a pest for every crop', () => {
+    expect(findCropIds((crop) => crop.pests.length === 0)).toEqual([]);
+  });
+
   it('keeps measurements out of the guidance', () => {
     const measurement = /\b\d|°|\b(inch(es)?|(centi|milli)?metres?|litres?|gallons?|degrees)\b/;
 

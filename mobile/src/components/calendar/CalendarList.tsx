@@ -21,7 +21,6 @@ interface CalendarListProps {
   fromDate: LocalDate;
   savingCropId: string | null;
   header: ReactElement;
-  emptyState: ReactElement;
   onAdd: (cropId: string) => void;
   onShowDetails: (cropId: string) => void;
 }
@@ -30,7 +29,6 @@ export function CalendarList({
   entries,
   savingCropId,
   header,
-  emptyState,
   ...rowProps
 }: CalendarListProps): ReactElement {
   const { t } = useTranslation('calendar');
@@ -61,7 +59,7 @@ export function CalendarList({
         )
       }
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyState}
+
       stickySectionHeadersEnabled={false}
       windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"

@@ -1,5 +1,5 @@
 import type { CalendarEntry } from '@plotling/core/calendar/monthEntries';
-import type { LocalDate } from '@plotling/core/dates/localDate';
+import { getMonth, type LocalDate } from '@plotling/core/dates/localDate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -67,7 +67,7 @@ export function CalendarRow({
           ))}
           {windows.length > 0 ? (
             <View style={styles.yearBar}>
-              <YearBar cropId={crop.id} />
+              <YearBar cropId={crop.id} highlightedMonth={getMonth(fromDate)} />
             </View>
           ) : (
             <Text variant="label" color="textMuted">

@@ -17,7 +17,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-const PREVIEW_HEIGHT = 180;
+const PREVIEW_HEIGHT = 160;
 const PREVIEW_PLANT_ID = 'preview';
 
 interface BedOptionProps {
@@ -83,7 +83,16 @@ export function BedOption({ bed, fit, isSelected, onSelect }: BedOptionProps): R
           ))}
         </Column>
       </Row>
-      {isSelected && <BedGrid bed={previewLayout} maximumHeight={PREVIEW_HEIGHT} />}
+      {isSelected && (
+        <BedGrid
+          bed={previewLayout}
+          maximumHeight={PREVIEW_HEIGHT}
+          getPlantStatus={(plantId) => ({
+            label: '',
+            icon: plantId === PREVIEW_PLANT_ID ? 'add' : undefined,
+          })}
+        />
+      )}
     </Touchable>
   );
 }

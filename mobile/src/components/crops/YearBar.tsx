@@ -1,5 +1,5 @@
 import { getAnnualWindows, splitAtNewYear } from '@plotling/core/calendar/annualWindows';
-import { countRangeDays } from '@plotling/core/calendar/dayRange';
+import { countRangeDays, MEAN_DAYS_PER_MONTH } from '@plotling/core/calendar/dayRange';
 import { getCrop } from '@plotling/core/catalogue/crops';
 import { DAYS_PER_YEAR, getDayOfYear } from '@plotling/core/climate/frostDates';
 import { useMemo, type ReactElement } from 'react';
@@ -12,6 +12,7 @@ import { createStyleHook, useTheme } from '../../theme/theme';
 import { SOW_KIND_STYLES } from './sowKindStyles';
 
 const MARK_WIDTH = 2;
+const HIGHLIGHT_OPACITY = 0.14;
 const TRACK_GAP = 1;
 const STACKED_TRACK_HEIGHT = 6;
 
@@ -19,8 +20,14 @@ function toYearPercentage(dayCount: number): DimensionValue {
   return `${(100 * dayCount) / DAYS_PER_YEAR}%`;
 }
 
+interface YearBarProps {
+  cropId: string;
+  /** From 1 to 12. */
+  highlightedMonth?: number;
+}
+
 /** January to December, with one track per kind of window and a mark for today. Adjacent text gives the dates. */
-export function YearBar({ cropId }: { cropId: string }): ReactElement {
+export function YearBar({ cropId, highlightedMonth }: YearBarProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const climate = useClimate();
@@ -53,6 +60,11 @@ export function YearBar({ cropId }: { cropId: string }): ReactElement {
             ))}
         </View>
       ))}
+      {highlightedMonth !== undefined && (
+        <View
+          style={[styles.highlight, { left: toYearPercentage((highlightedMonth - 1) * MEAN_DAYS_PER_MONTH) }]}
+        />
+      )}
       <View style={[styles.mark, { left: toYearPercentage(dayOfYear - 1) }]} />
     </View>
   );
@@ -63,6 +75,15 @@ const useStyles = createStyleHook(({ colors }) => ({
   track: { height: sizes.progressBar, borderRadius: radii.small, backgroundColor: colors.background },
   stackedTrack: { height: STACKED_TRACK_HEIGHT },
   segment: { position: 'absolute', top: 0, bottom: 0, borderRadius: radii.small },
+  highlight: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: toYearPercentage(MEAN_DAYS_PER_MONTH),
+    borderRadius: spacing.xs,
+    backgroundColor: colors.text,
+    opacity: HIGHLIGHT_OPACITY,
+  },
   mark: {
     position: 'absolute',
     top: 0,

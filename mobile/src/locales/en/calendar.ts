@@ -14,6 +14,6 @@ export const calendar = {
   emptyMonthTitle: 'Nothing to start in {{month}}',
   emptyMonthMessage: 'A good time to plan. Tap any crop below to save it a place in your bed.',
   noResultsTitle: 'No crops found',
-  noResultsMessage: 'Check the spelling, or try another name for it.',
+  noResultsMessage: 'Check the spelling, or try another name.',
   clearFilters: 'Show all crops',
 } as const;

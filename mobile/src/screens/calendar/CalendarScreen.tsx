@@ -1,6 +1,5 @@
-import { getCalendarMonth, getMonthEntries } from '@plotling/core/calendar/monthEntries';
+import { getCalendarMonth, getMonthEntries, rankCrops } from '@plotling/core/calendar/monthEntries';
 import { isWinter } from '@plotling/core/care/chores';
-import { searchCrops } from '@plotling/core/catalogue/searchCrops';
 import { formatMonth } from '@plotling/core/dates/formatDate';
 import { getMonth } from '@plotling/core/dates/localDate';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -35,11 +34,21 @@ export function CalendarScreen(): ReactElement {
   const [detailCropId, setDetailCropId] = useState<string | null>(null);
 
   const month = useMemo(() => getCalendarMonth(today, monthOffset), [today, monthOffset]);
-  const entries = useMemo(() => {
-    const crops = searchCrops(query ?? '').filter(({ type }) => typeFilter === 'all' || type === typeFilter);
-    return getMonthEntries(crops, climate, month);
-  }, [query, typeFilter, climate, month]);
+  const crops = useMemo(
+    () =>
+      rankCrops(query ?? '', climate, month).filter(
+        ({ type }) => typeFilter === 'all' || type === typeFilter,
+      ),
+    [query, typeFilter, climate, month],
+  );
+  const entries = useMemo(() => getMonthEntries(crops, climate, month), [crops, climate, month]);
   const isMonthEmpty = !query && typeFilter === 'all' && entries.inMonth.length === 0;
+
+  /** The search field replaces the month picker, so results count from today. */
+  function openSearch(): void {
+    setQuery('');
+    setMonthOffset(0);
+  }
 
   function clearFilters(): void {
     setQuery(null);
@@ -55,7 +64,7 @@ export function CalendarScreen(): ReactElement {
     <>
       <TabHeader title={t('title')} eyebrow={describeClimate(climate, month.startDate)}>
         {query === null ? (
-          <IconButton icon="search" accessibilityLabel={t('search')} onPress={() => setQuery('')} />
+          <IconButton icon="search" accessibilityLabel={t('search')} onPress={openSearch} />
         ) : (
           <IconButton icon="close" accessibilityLabel={t('closeSearch')} onPress={() => setQuery(null)} />
         )}
@@ -71,6 +80,17 @@ export function CalendarScreen(): ReactElement {
   const listHeader = (
     <Column gap="md">
       <CalendarFilters typeFilter={typeFilter} onChange={setTypeFilter} />
+      {crops.length === 0 && (
+        <Card>
+          <EmptyState
+            isCompact
+            illustration="no-results"
+            title={t('noResultsTitle')}
+            message={t('noResultsMessage')}
+            action={{ label: t('clearFilters'), onPress: clearFilters }}
+          />
+        </Card>
+      )}
       {isMonthEmpty && (
         <Card>
           <EmptyState
@@ -93,14 +113,7 @@ export function CalendarScreen(): ReactElement {
         fromDate={month.startDate}
         savingCropId={savingCropId}
         header={listHeader}
-        emptyState={
-          <EmptyState
-            illustration="no-results"
-            title={t('noResultsTitle')}
-            message={t('noResultsMessage')}
-            action={{ label: t('clearFilters'), onPress: clearFilters }}
-          />
-        }
+
         onAdd={addCrop}
         onShowDetails={setDetailCropId}
       />

@@ -1,6 +1,5 @@
 import type { Crop } from '@plotling/core/catalogue/cropSchema';
 import { getFamilyName } from '@plotling/core/catalogue/families';
-import { formatList } from '@plotling/core/text/formatList';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CropTile } from '../../illustrations/CropTile';
@@ -18,13 +17,14 @@ export function CropSummary({ crop }: { crop: Crop }): ReactElement {
     <Column gap="md">
       <Row gap="md">
         <CropTile cropId={crop.id} size={TILE_SIZE} />
-        <Column fill gap="xs">
-          <Text variant="bodyStrong">
-            {t('family', { type: t(`types.${crop.type}`), family: getFamilyName(crop.family) })}
+        <Column fill>
+          <Text variant="eyebrow" color="textMuted">
+            {t(`types.${crop.type}`)}
           </Text>
+          <Text variant="bodyStrong">{t('family', { family: getFamilyName(crop.family) })}</Text>
           {crop.regionalNames.length > 0 && (
             <Text variant="label" color="textMuted">
-              {t('alsoCalled', { names: formatList(crop.regionalNames, 'or') })}
+              {t('alsoCalled', { names: crop.regionalNames.join(', ') })}
             </Text>
           )}
         </Column>

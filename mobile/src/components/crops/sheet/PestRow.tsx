@@ -17,7 +17,7 @@ export function PestRow({ pestId }: { pestId: string }): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const pest = getPest(pestId);
   const monthNames = getPestActiveMonths(pest, useClimate()).map((month) => formatMonth(month, 'short'));
-  const activePeriod = t('pests.months', { firstMonth: monthNames[0], lastMonth: monthNames.at(-1) });
+  const activePeriod = `${monthNames[0]} – ${monthNames.at(-1)}`;
 
   return (
     <Column>

@@ -1,4 +1,4 @@
-import { DAYS_PER_WEEK } from '@plotling/core/calendar/dayRange';
+import { DAYS_PER_WEEK, MEAN_DAYS_PER_MONTH } from '@plotling/core/calendar/dayRange';
 import type { Crop } from '@plotling/core/catalogue/cropSchema';
 import {
   convertTemperature,
@@ -10,7 +10,6 @@ import type { TFunction } from 'i18next';
 import type { Tone } from '../../../theme/colors';
 import type { IconName } from '../../ui/Icon';
 
-const MEAN_DAYS_PER_MONTH = 30.4;
 const MAXIMUM_DURATION_IN_DAYS = 150;
 
 interface CropFact {
