@@ -14,6 +14,9 @@ const HARDENING_LEAD_DAYS = 10;
 const WINTER_MEAN_TEMPERATURE_C = 7;
 const WINTER_CHORES_PER_DAY = 2;
 
+/** Mulch that is spread closer to spring only slows the soil's warming. */
+const MINIMUM_MULCH_DAYS = 45;
+
 /** A finished chore can return after this many days. Later crops need the sowing chores again. */
 const DEFAULT_REPEAT_DAYS = 180;
 const REPEAT_DAYS_BY_CHORE: Partial<Record<ChoreId, number>> = { sowIndoors: 42, hardenOff: 21 };
@@ -100,8 +103,8 @@ export function isWinter({ monthlyNormals }: Climate, date: LocalDate): boolean 
 /** Winter chores concern the whole garden, and their logs belong to its first bed. */
 export function getWinterTodos([firstBed]: readonly Bed[], climate: Climate, today: LocalDate): ChoreTodo[] {
   if (!firstBed || !isWinter(climate, today)) return [];
-  return WINTER_CHORE_IDS.flatMap((choreId) => scheduleChore(choreId, firstBed, [], today)).slice(
-    0,
-    WINTER_CHORES_PER_DAY,
-  );
+  const isMulchUseful = isWinter(climate, addLocalDays(today, MINIMUM_MULCH_DAYS));
+  return WINTER_CHORE_IDS.filter((choreId) => choreId !== 'mulchBeds' || isMulchUseful)
+    .flatMap((choreId) => scheduleChore(choreId, firstBed, [], today))
+    .slice(0, WINTER_CHORES_PER_DAY);
 }

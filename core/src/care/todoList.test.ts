@@ -111,6 +111,13 @@ describe('winter', () => {
     expect(getChoreIds(listTodos({ plants: [], today: '2028-01-15' }))).toEqual(['mulchBeds', 'cleanTools']);
   });
 
+  it('does not offer mulching just before spring', () => {
+    expect(getChoreIds(listTodos({ plants: [], today: '2028-03-20' }))).toEqual([
+      'cleanTools',
+      'planRotation',
+    ]);
+  });
+
   it('shows a chore as done on the day of its log', () => {
     expect(listTodos({ plants: [], choreLogs, today: '2028-01-15' }).current[0]).toMatchObject({
       status: 'done',

@@ -41,11 +41,13 @@ export function getTodoList(
   today: LocalDate,
 ): TodoList {
   const context = { today, forecast, hemisphere: getHemisphere(climate.lat) };
+  const preparationTodos = beds.flatMap((bed) => getPreparationTodos(bed, climate, today));
+  const hasPreparationChores = preparationTodos.some(({ kind }) => kind === 'chore');
   const todos: Todo[] = [
     ...beds.flatMap((bed) => scheduleBedTasks(bed, careTasks, context)),
     ...beds.flatMap((bed) => getRoutineTodos(bed, careTasks, context)),
-    ...beds.flatMap((bed) => getPreparationTodos(bed, climate, today)),
-    ...getWinterTodos(beds, climate, today),
+    ...preparationTodos,
+    ...(hasPreparationChores ? [] : getWinterTodos(beds, climate, today)),
   ];
   const current = todos.filter(({ status }) => status !== 'upcoming');
   const upcoming = todos

@@ -2,7 +2,7 @@ import { isLogOfPlant } from '@plotling/core/care/isLogOfPlant';
 import type { Bed } from '@plotling/core/contracts/beds';
 import type { Plant } from '@plotling/core/contracts/plants';
 import type { Snapshot } from '@plotling/core/contracts/snapshot';
-import { getInstantDate, getLaterDate, type LocalDate } from '@plotling/core/dates/localDate';
+import { getInstantDate, getLaterDate, type Instant, type LocalDate } from '@plotling/core/dates/localDate';
 import { extendStreak, type StreakCheckpoint } from '@plotling/core/progress/streak';
 import type { CareType } from '@plotling/core/contracts/care';
 
@@ -14,7 +14,7 @@ interface Activity {
   type: CareType | 'harvest';
   bedId: string;
   plantId: string | null;
-  at: string;
+  at: Instant;
 }
 
 /** The summaries as they were before `activity`. */

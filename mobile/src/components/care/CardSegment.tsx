@@ -26,8 +26,7 @@ export function CardSegment({
 
 const useStyles = createStyleHook(({ colors }) => ({
   segment: {
-    paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
+    paddingHorizontal: spacing.lg,
     borderLeftWidth: 1,
     borderRightWidth: 1,
     borderColor: colors.border,

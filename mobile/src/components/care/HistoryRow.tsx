@@ -2,10 +2,12 @@ import type { LocalDate } from '@plotling/core/dates/localDate';
 import { XP_AWARDS } from '@plotling/core/progress/xp';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useUnits } from '../../api/snapshot';
 import { formatRelativeDate, formatTime } from '../../locales/formatDates';
 import type { HistoryRecord } from '../../store/applyWriteToHistory';
 import { EVENT_STYLES } from '../../theme/eventStyles';
+import { spacing } from '../../theme/spacing';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
 import { ListRow } from '../ui/ListRow';
@@ -40,13 +42,17 @@ export function HistoryRow({ record, targetText, today, onDelete }: HistoryRowPr
       subtitle={`${joinDetails(date, targetText)}\n${record.note}`.trim()}
       leading={<IconTile {...EVENT_STYLES[isCareLog ? record.type : 'harvest']} />}
       trailing={
-        <IconButton
-          icon="trash-outline"
-          variant="plain"
-          accessibilityLabel={t('history.deleteLabel', { title, date })}
-          onPress={() => onDelete(deletion)}
-        />
+        <View style={styles.deleteButton}>
+          <IconButton
+            icon="trash-outline"
+            variant="plain"
+            accessibilityLabel={t('history.deleteLabel', { title, date })}
+            onPress={() => onDelete(deletion)}
+          />
+        </View>
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ deleteButton: { marginRight: -spacing.md } });

@@ -7,7 +7,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
-interface Action {
+export interface Action {
   label: string;
   icon: IconName;
   onPress: () => unknown;

@@ -29,10 +29,9 @@ export function BedMenu({ bed }: { bed: Bed }): ReactElement {
     navigation.navigate(routeName, { bedId: bed.id });
   }
 
-  function leaveDeletedBed(): void {
+  function reportDeletion(): void {
     closeSheet();
     showToast({ message: t('bed.deletedToast') });
-    navigation.goBack();
   }
 
   return (
@@ -75,7 +74,7 @@ export function BedMenu({ bed }: { bed: Bed }): ReactElement {
         confirmLabel={t('bed.delete')}
         isLoading={deletion.isPending}
         error={deletion.error}
-        onConfirm={() => deletion.mutate(bed.id, { onSuccess: leaveDeletedBed })}
+        onConfirm={() => deletion.mutate(bed.id, { onSuccess: reportDeletion })}
         onClose={closeSheet}
       />
     </>

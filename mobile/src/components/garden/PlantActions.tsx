@@ -8,7 +8,7 @@ import { HarvestSheet } from '../care/HarvestSheet';
 import { LogCareSheet } from '../care/LogCareSheet';
 import { PlantingSheet } from '../care/PlantingSheet';
 import { Button } from '../ui/Button';
-import { ActionBar } from './ActionBar';
+import { ActionBar, type Action } from './ActionBar';
 
 /** The footer of a planned or growing plant. */
 export function PlantActions({ plant }: { plant: Plant }): ReactElement {
@@ -28,26 +28,22 @@ export function PlantActions({ plant }: { plant: Plant }): ReactElement {
     else showUpgradeSheet({ gate: 'growthMonitoring', onUpgraded: openCamera });
   }
 
+  const photoAction: Action = {
+    label: t('plant.weeklyPhoto'),
+    icon: hasMonitoring ? 'camera' : 'lock-closed-outline',
+    onPress: takeWeeklyPhoto,
+  };
+  const logActions: Action[] = [
+    { label: t('care:log.title'), icon: 'water-outline', onPress: () => setOpenSheet('care') },
+    { label: t('care:harvest.title'), icon: 'basket-outline', onPress: () => setOpenSheet('harvest') },
+  ];
+
   return (
     <>
       {plant.status === 'planned' ? (
         <Button label={t('care:planting.title')} icon="leaf" onPress={() => setOpenSheet('planting')} />
       ) : (
-        <ActionBar
-          actions={[
-            {
-              label: t('plant.weeklyPhoto'),
-              icon: hasMonitoring ? 'camera' : 'lock-closed',
-              onPress: takeWeeklyPhoto,
-            },
-            { label: t('care:log.title'), icon: 'water-outline', onPress: () => setOpenSheet('care') },
-            {
-              label: t('care:harvest.title'),
-              icon: 'basket-outline',
-              onPress: () => setOpenSheet('harvest'),
-            },
-          ]}
-        />
+        <ActionBar actions={hasMonitoring ? [photoAction, ...logActions] : [...logActions, photoAction]} />
       )}
       <PlantingSheet plants={openSheet === 'planting' ? [plant] : []} onClose={closeSheet} />
       <LogCareSheet bedId={plant.bedId} plant={plant} isOpen={openSheet === 'care'} onClose={closeSheet} />

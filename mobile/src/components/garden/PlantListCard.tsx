@@ -26,8 +26,8 @@ export function PlantListCard({ plants, header }: { plants: Plant[]; header?: Re
       renderItem={(plant) => (
         <ListRow
           key={plant.id}
-          title={joinDetails(getCrop(plant.cropId).name, plant.variety)}
-          subtitle={formatPlantCondition(plant, today, hemisphere)}
+          title={getCrop(plant.cropId).name}
+          subtitle={joinDetails(plant.variety, formatPlantCondition(plant, today, hemisphere))}
           leading={<CropTile cropId={plant.cropId} size={sizes.tile} />}
           onPress={() => navigation.navigate('Plant', { plantId: plant.id })}
         />

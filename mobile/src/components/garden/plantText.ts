@@ -8,9 +8,13 @@ import { getFixedT } from 'i18next';
 
 const t = getFixedT(null, 'garden');
 
+export function formatDateWithYear(date: LocalDate): string {
+  return `${formatDate(date)} ${getYear(date)}`;
+}
+
 /** Returns "1 May", or "1 May 2026" in another year than `today`. */
 export function formatCalendarDate(date: LocalDate, today: LocalDate): string {
-  return getYear(date) === getYear(today) ? formatDate(date) : `${formatDate(date)} ${getYear(date)}`;
+  return getYear(date) === getYear(today) ? formatDate(date) : formatDateWithYear(date);
 }
 
 /** Returns "Growing · day 42", "Ready to pick" or "Harvested 10 Jul". */

@@ -31,7 +31,7 @@ export function CheckInCard(): ReactElement {
     <ListCard>
       <ListRow
         title={t(isCheckedIn ? 'checkIn.doneTitle' : 'checkIn.title')}
-        subtitle={isCheckedIn ? t('checkIn.doneMessage') : t('checkIn.message', { xp: XP_AWARDS.checkIn })}
+        subtitle={t(isCheckedIn ? 'checkIn.doneMessage' : 'checkIn.message')}
         leading={<IconTile icon="flame" tone="harvest" />}
         trailing={
           isCheckedIn ? (

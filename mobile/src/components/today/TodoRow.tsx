@@ -1,9 +1,9 @@
 import type { Todo } from '@plotling/core/care/todo';
 import type { LocalDate } from '@plotling/core/dates/localDate';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../api/snapshot';
 import { formatRelativeDate } from '../../locales/formatDates';
+import { joinDetails } from '../care/recordText';
 import { ListRow } from '../ui/ListRow';
 import { TaskRow } from './TaskRow';
 import { getTodoDetail, getTodoTitle } from './todoText';
@@ -16,7 +16,6 @@ interface TodoRowProps {
 }
 
 export const TodoRow = memo(function TodoRow({ todo, today, onOpen }: TodoRowProps): ReactElement {
-  const { t } = useTranslation('today');
   const title = getTodoTitle(todo);
   const detail = getTodoDetail(todo, today, useUnits());
   const isUpcoming = todo.status === 'upcoming';
@@ -27,11 +26,7 @@ export const TodoRow = memo(function TodoRow({ todo, today, onOpen }: TodoRowPro
   return (
     <ListRow
       title={title}
-      subtitle={
-        isUpcoming
-          ? t('details.joined', { first: formatRelativeDate(todo.dueOn, today), second: detail })
-          : detail
-      }
+      subtitle={isUpcoming ? joinDetails(formatRelativeDate(todo.dueOn, today), detail) : detail}
       leading={<TodoTile todo={todo} />}
       onPress={() => onOpen(todo)}
     />

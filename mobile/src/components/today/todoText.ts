@@ -7,6 +7,7 @@ import { formatList } from '@plotling/core/text/formatList';
 import { formatRainfall, formatTemperature, type UnitSystem } from '@plotling/core/units/units';
 import { getFixedT } from 'i18next';
 import { formatRelativeDate } from '../../locales/formatDates';
+import { joinDetails } from '../care/recordText';
 
 const DAYS_PER_WEEK = 7;
 const MAXIMUM_NAMED_CROPS = 3;
@@ -60,7 +61,7 @@ function getCareDetail(todo: CareTodo, today: LocalDate, units: UnitSystem): str
   const reasonText = todo.reason && formatReason(todo.reason, today, units);
   if (todo.status === 'overdue') {
     const overdueText = t('details.overdue', { count: countDaysBetween(todo.dueOn, today) });
-    return reasonText ? t('details.joined', { first: overdueText, second: reasonText }) : overdueText;
+    return joinDetails(overdueText, reasonText);
   }
   if (reasonText) return reasonText;
   if (todo.status === 'due' && todo.nextRainOn)
@@ -70,12 +71,20 @@ function getCareDetail(todo: CareTodo, today: LocalDate, units: UnitSystem): str
   return t('care:interval', { count: todo.intervalDays });
 }
 
+/** The title of a pest check has no room for the bed's name. */
+function getPestCheckDetail(todo: CareTodo, today: LocalDate, units: UnitSystem): string {
+  const isOnSchedule = todo.status !== 'overdue' && todo.reason === null;
+  return isOnSchedule ? todo.bedName : joinDetails(todo.bedName, getCareDetail(todo, today, units));
+}
+
 /** Returns the line that says why the item is due, postponed or done. */
 export function getTodoDetail(todo: Todo, today: LocalDate, units: UnitSystem): string {
   if (todo.status === 'done') return t('details.done', { xp: XP_AWARDS.careLog });
   switch (todo.kind) {
     case 'care':
-      return getCareDetail(todo, today, units);
+      return todo.type === 'pestCheck'
+        ? getPestCheckDetail(todo, today, units)
+        : getCareDetail(todo, today, units);
     case 'chore':
       return t(`chores.${todo.choreId}.detail`, { crops: formatCrops(todo.cropIds), bed: todo.bedName });
     case 'planting':

@@ -1,5 +1,5 @@
 export const care = {
-  types: { water: 'Water', feed: 'Feed', pestCheck: 'Pest check', other: 'Other' },
+  types: { water: 'Water', feed: 'Feed', pestCheck: 'Pests', other: 'Other' },
   loggedTypes: { water: 'Watered', feed: 'Fed', pestCheck: 'Checked for pests', other: 'Care logged' },
   loggedToast: '{{action}} · +{{xp}} XP',
   interval_one: 'Every day',

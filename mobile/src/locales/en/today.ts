@@ -12,18 +12,18 @@ export const today = {
     message: 'Once something is in your bed, its daily care appears here.',
     action: 'Add plants',
   },
-  allDone: { title: 'All done for today', message: 'Your garden has everything it needs.' },
+  allDone: { title: 'All done for today', message: 'Your plants are cared for.' },
   nothingDue: { title: 'Nothing due today', message: 'Enjoy a look around the garden.' },
   resting: { title: 'Your garden is resting', message: 'Nothing needs you today. Spring is on its way.' },
   checkIn: {
     title: 'Daily check-in',
-    message: 'Keeps your streak going · +{{xp}} XP',
+    message: 'Keep your streak',
     action: 'Check in',
     doneTitle: 'Checked in',
     doneMessage: 'See you tomorrow',
     toast: 'Checked in · +{{xp}} XP',
   },
-  bedTasks: { water: 'Water {{bed}}', feed: 'Feed {{bed}}', pestCheck: 'Check {{bed}} for pests' },
+  bedTasks: { water: 'Water {{bed}}', feed: 'Feed {{bed}}', pestCheck: 'Check for pests' },
   plantTasks: {
     water: 'Water the {{crop}}',
     feed: 'Feed the {{crop}}',
@@ -32,7 +32,6 @@ export const today = {
   plantingTask: 'Plant the {{crops}}',
   routineTask: 'Set up care for {{bed}}',
   details: {
-    joined: '{{first}} · {{second}}',
     done: '+{{xp}} XP · Tap to undo',
     overdue_one: '1 day overdue',
     overdue_other: '{{count}} days overdue',
@@ -75,7 +74,7 @@ export const today = {
     },
     prepareSoil: {
       title: 'Prepare the soil',
-      detail: 'Weed and add compost to {{bed}}',
+      detail: 'For {{bed}}',
       advice:
         'Once the soil crumbles in your hand, pull the weeds, spread a layer of compost and rake it level.',
     },
@@ -87,7 +86,7 @@ export const today = {
     },
     mulchBeds: {
       title: 'Cover bare soil',
-      detail: 'Mulch protects it through winter',
+      detail: 'Mulch protects it in winter',
       advice: 'Spread leaves, straw or compost over empty squares and around plants that stay all year.',
     },
     cleanTools: {

@@ -9,6 +9,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { api, renderScreen } from '../../../test/renderScreen';
 import { PlantScreen } from './PlantScreen';
 
+// FlatList renders further rows from a timer.
+jest.useFakeTimers();
+
 /** Peas mature in 60 days. */
 const pea = buildPlant({ cropId: 'pea', plantedOn: '2027-05-01' });
 
