@@ -21,10 +21,10 @@ test('acceptance check 1: a postcode leads to a zone, step 1 and a Today without
   await expect(page.getByText('Zone 5a', { exact: true })).toBeVisible();
 
   await startJourney(page);
-  await getButton(page, /^Close/).tap();
+  await getButton(page, 'Close the journey').tap();
 
   await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
-  await expect(page.getByText(/no plants/i)).toBeVisible();
+  await expect(page.getByText('No plants yet')).toBeVisible();
 });
 
 test('the device location is saved to the nearest kilometre, with the units of the locale', async ({

@@ -26,6 +26,9 @@ test('location search', async ({ page, setOffline }) => {
   await getButton(page, /England/).tap();
   await expect(page.getByRole('alert')).toBeVisible();
   await captureScreen(page, 'onboarding/offline');
+
+  await getButton(page, 'Your account').tap();
+  await captureScreen(page, 'onboarding/account');
 });
 
 test('zone', async ({ page }) => {

@@ -11,7 +11,7 @@ export interface Sample extends Coordinates {
 }
 
 /** The cells of one layer. */
-export type Coverage = Omit<GridLayer, 'channels'>;
+type Coverage = Omit<GridLayer, 'channels'>;
 
 type Estimator = (coordinates: Coordinates) => number[];
 

@@ -16,7 +16,7 @@ export interface Station extends Coordinates, MonthlyNormals {
   frostDays?: { last: number; first: number };
 }
 
-export interface ZipZone extends Coordinates {
+interface ZipZone extends Coordinates {
   zone: string;
 }
 

@@ -1,4 +1,6 @@
 import { describe, expect, it } from 'vitest';
+import { getAnnualWindows } from '../calendar/annualWindows';
+import { CROPS } from '../catalogue/crops';
 import { countGrowingDays, FROST_FREE, shiftFrostDates, toFrostDates } from './frostDates';
 import { getTypicalClimate } from './typicalClimate';
 import { getZoneForTemperature, ZONES } from './zones';
@@ -50,4 +52,12 @@ it('makes July the coldest month of a typical southern climate', () => {
   const { minC } = getTypicalClimate('8a', 'south').monthlyNormals;
 
   expect(minC.indexOf(Math.min(...minC))).toBe(6);
+});
+
+it('has a crop to plant in the typical climate of every zone', () => {
+  const zonesWithoutCrops = ZONES.filter((zone) =>
+    CROPS.every((crop) => getAnnualWindows(crop, getTypicalClimate(zone, 'north')).length === 0),
+  );
+
+  expect(zonesWithoutCrops).toEqual([]);
 });

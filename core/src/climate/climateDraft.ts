@@ -36,10 +36,10 @@ export function restoreClimateDraft(user: User, estimate: ClimateEstimate | null
 }
 
 /** Returns what the server derives from the location and zone of `draft`, without its custom frost dates. */
-export function estimateDraftClimate(draft: ClimateDraft): FrostDates & Pick<Climate, 'monthlyNormals'> {
-  const { estimate, zone, hemisphere } = draft;
-  const climate = estimate ?? getTypicalClimate(zone, hemisphere);
-  return { monthlyNormals: climate.monthlyNormals, ...shiftFrostDates(climate, zone) };
+export function estimateDraftClimate({ estimate, zone, hemisphere }: ClimateDraft): Climate {
+  return estimate
+    ? { ...estimate, ...shiftFrostDates(estimate, zone), zone }
+    : { ...getTypicalClimate(zone, hemisphere), lon: 0, timeZone: 'UTC' };
 }
 
 export function toUserChanges({ estimate, zone, hemisphere, customFrostDates }: ClimateDraft): UserChanges {

@@ -2,7 +2,7 @@ import { isLivingPlant } from '../care/plantCycle';
 import type { Bed } from '../contracts/beds';
 import { hasFeature, TIER_LIMITS, TIERS, type LimitedResource, type Tier, type TierGate } from './tiers';
 
-export interface TierUsage {
+interface TierUsage {
   beds: number;
   plants: number;
 }

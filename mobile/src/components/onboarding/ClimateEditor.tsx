@@ -7,6 +7,7 @@ import { SegmentedControl } from '../ui/SegmentedControl';
 import { EstimateNotice } from './EstimateNotice';
 import { FrostDatesSheet } from './FrostDatesSheet';
 import { GrowingSeasonCard } from './GrowingSeasonCard';
+import { SuitableCropsCard } from './SuitableCropsCard';
 import { ZoneCard } from './ZoneCard';
 import { ZoneSheet } from './ZoneSheet';
 
@@ -20,7 +21,8 @@ export function ClimateEditor({ draft, units, onChange }: ClimateEditorProps): R
   const { t } = useTranslation('onboarding');
   const [openSheet, setOpenSheet] = useState<'zone' | 'frost' | null>(null);
   const { estimate, customFrostDates } = draft;
-  const { monthlyNormals, ...estimatedDates } = estimateDraftClimate(draft);
+  const climate = estimateDraftClimate(draft);
+  const estimatedDates = { lastFrostDate: climate.lastFrostDate, firstFrostDate: climate.firstFrostDate };
   const closeSheet = (): void => setOpenSheet(null);
 
   function selectZone(zone: string): void {
@@ -48,10 +50,11 @@ export function ClimateEditor({ draft, units, onChange }: ClimateEditorProps): R
       <EstimateNotice estimate={estimate} />
       <GrowingSeasonCard
         frostDates={customFrostDates ?? estimatedDates}
-        normals={monthlyNormals}
+        normals={climate.monthlyNormals}
         units={units}
         onEditFrostDates={() => setOpenSheet('frost')}
       />
+      <SuitableCropsCard climate={{ ...climate, ...customFrostDates }} />
       <ZoneSheet
         isOpen={openSheet === 'zone'}
         selectedZone={draft.zone}

@@ -6,6 +6,7 @@ import { sizes } from '../../theme/spacing';
 import { getTierName } from '../plans/tierText';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
+import { Touchable } from '../ui/Touchable';
 
 interface LockedRowProps {
   feature: Feature;
@@ -15,15 +16,21 @@ interface LockedRowProps {
 }
 
 /** A list row for a feature of a higher tier. It opens the upgrade sheet. */
-export function LockedRow({ feature, onUpgraded, ...rowProps }: LockedRowProps): ReactElement {
+export function LockedRow({ feature, title, leading, onUpgraded }: LockedRowProps): ReactElement {
   const { t } = useTranslation();
   const showUpgradeSheet = useUpgradeSheet();
+  const subtitle = t('unlockWith', { tier: getTierName(MINIMUM_TIER_BY_FEATURE[feature]) });
   return (
-    <ListRow
-      {...rowProps}
-      subtitle={t('unlockWith', { tier: getTierName(MINIMUM_TIER_BY_FEATURE[feature]) })}
-      trailing={<Icon name="lock-closed" color="textMuted" size={sizes.iconSmall} />}
+    <Touchable
+      accessibilityLabel={`${title}, ${subtitle}`}
       onPress={() => showUpgradeSheet({ gate: feature, onUpgraded })}
-    />
+    >
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        leading={leading}
+        trailing={<Icon name="lock-closed" color="textMuted" size={sizes.iconSmall} />}
+      />
+    </Touchable>
   );
 }

@@ -3,19 +3,22 @@ import { ALERT_TYPES, type AlertType } from '@plotling/core/contracts/alerts';
 import { hasFeature } from '@plotling/core/tiers/tiers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNotificationPermission } from '../../api/pushes';
 import { useSnapshot } from '../../api/snapshot';
 import { useQueueWrite } from '../../hooks/useQueueWrite';
 import { EVENT_STYLES } from '../../theme/eventStyles';
+import { PermissionBanner } from '../alerts/PermissionBanner';
 import { Section } from '../layout/Section';
+import { Banner } from '../ui/Banner';
 import { IconTile } from '../ui/IconTile';
 import { ListCard } from '../ui/ListCard';
 import { SwitchRow } from '../ui/SwitchRow';
 import { LockedRow } from './LockedRow';
-import { NotificationPermissionBanner } from './NotificationPermissionBanner';
 
 export function NotificationSettings(): ReactElement {
   const { t } = useTranslation('settings');
   const queueWrite = useQueueWrite();
+  const { permission } = useNotificationPermission();
   const { tier, mutedAlertTypes } = useSnapshot(({ user }) => user);
 
   function toggleAlertType(type: AlertType, isOn: boolean): void {
@@ -46,7 +49,11 @@ export function NotificationSettings(): ReactElement {
 
   return (
     <Section title={t('notifications.title')}>
-      <NotificationPermissionBanner />
+      {permission === 'granted' ? (
+        <Banner tone="primary" icon="notifications" message={t('notifications.granted')} />
+      ) : (
+        <PermissionBanner showsDenial />
+      )}
       <ListCard>{ALERT_TYPES.map(renderRow)}</ListCard>
     </Section>
   );

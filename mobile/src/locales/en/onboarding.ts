@@ -1,6 +1,6 @@
 export const onboarding = {
   title: 'Where do you garden?',
-  introduction: 'Your local climate decides what to plant, and when.',
+  introduction: 'Your climate decides what to plant and when, so we start there.',
   location: {
     label: 'Postcode or town',
     placeholder: '55401, M5V 3L9 or Leeds',
@@ -18,6 +18,9 @@ export const onboarding = {
     unnamed: 'Your location',
   },
   resultTitle: 'Your growing zone',
+  account: 'Your account',
+  suitableCrops_one: '{{count}} crop grows here',
+  suitableCrops_other: '{{count}} crops grow here',
   startJourney: 'Start my journey',
   zone: {
     name: 'Zone {{zone}}',
@@ -26,8 +29,7 @@ export const onboarding = {
     warmer: 'Warmer zone',
     coldestNight: 'Coldest winter night: about {{temperature}}',
     explanation: 'A zone says how cold your winters get, from 1a (arctic) to 13b (tropical).',
-    disclaimer:
-      'We estimate {{zone}} here. This is not the official USDA map, so change it if you know your zone.',
+    disclaimer: '{{zone}} is our estimate, not the official USDA map. Change it if you know better.',
     estimated: 'Use our estimate, zone {{zone}}',
     roughTitle: 'This is a rough estimate',
     roughMessage: 'We have no weather station near you. Check the zone and frost dates before you go on.',
@@ -42,8 +44,8 @@ export const onboarding = {
     allYear: 'All year',
     chartLabel: 'Monthly temperatures, from lows of {{lowest}} to highs of {{highest}}',
     legend: {
-      metric: 'Typical highs and lows in °C. Green is frost-free.',
-      us: 'Typical highs and lows in °F. Green is frost-free.',
+      metric: 'Highs and lows in °C. Green is frost-free.',
+      us: 'Highs and lows in °F. Green is frost-free.',
     },
   },
   frost: {

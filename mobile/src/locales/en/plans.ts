@@ -74,7 +74,7 @@ export const plans = {
   },
   usage: {
     limited: '{{name}}: {{usedCount}} of {{limit}}',
-    unlimited: '{{name}}: {{usedCount}}, no limit',
+    unlimited: '{{name}}: {{usedCount}} · no limit',
     overLimit: "You're over this plan's limit. Everything stays, but you can't add more.",
   },
   planChanged: 'Your plan has changed. Pull down on Today to refresh, then try again.',
@@ -88,14 +88,14 @@ export const plans = {
       title: 'Welcome to {{tier}}',
       message: 'Thank you! Everything in your new plan is ready to use.',
     },
-    restored: { title: '{{tier}} is back', message: 'We found your plan and restored it on this phone.' },
+    restored: { title: '{{tier}} is back', message: 'We found your plan and restored it.' },
     pending: {
       title: 'Waiting for the store',
       message: 'Your purchase needs approval. {{tier}} unlocks as soon as it goes through.',
     },
     unavailable: {
-      title: "{{tier}} isn't on sale here yet",
-      message: "This version of Plotling can't take payments, so you haven't been charged.",
+      title: 'Not on sale here yet',
+      message: "This version of Plotling can't sell {{tier}}, so you haven't been charged.",
     },
   },
   contact: {

@@ -7,7 +7,7 @@ export const settings = {
     location: 'Location',
     noLocation: 'Add one for forecasts and weather alerts',
     locationExplanation:
-      'A new location updates your zone, frost dates and forecast. Your beds and plants stay as they are.',
+      'A new location updates your zone, frost dates and forecast. Your beds stay as they are.',
     climate: 'Zone and frost dates',
     frostSummary: 'Zone {{zone}} · frost {{firstFrost}} to {{lastFrost}}',
     frostFreeSummary: 'Zone {{zone}} · frost-free',
@@ -20,10 +20,6 @@ export const settings = {
   notifications: {
     title: 'Notifications',
     granted: 'Notifications are on for this phone. An alert that you switch off still shows on Today.',
-    undetermined: 'Until you allow notifications, alerts only show on Today.',
-    denied: "Notifications are off in your phone's settings, so alerts only show on Today.",
-    allow: 'Allow',
-    openSettings: 'Turn on',
     types: {
       frost: { title: 'Frost', description: 'Before a cold night' },
       drought: { title: 'Drought', description: 'Before a dry week' },

@@ -1,4 +1,5 @@
 import type { ClimateEstimate } from '@plotling/core/contracts/climate';
+import { OnboardingAccountScreen } from '../../screens/onboarding/OnboardingAccountScreen';
 import { OnboardingScreen } from '../../screens/onboarding/OnboardingScreen';
 import { OnboardingZoneScreen } from '../../screens/onboarding/OnboardingZoneScreen';
 import { ChangeLocationScreen } from '../../screens/settings/ChangeLocationScreen';
@@ -11,6 +12,7 @@ import type { ScreenRegistry } from '../screenRegistry';
 
 export type SettingsRoutes = {
   Onboarding: undefined;
+  OnboardingAccount: undefined;
   /** `estimate` is null when the user chooses a zone without a location. */
   OnboardingZone: { estimate: ClimateEstimate | null };
   Settings: undefined;
@@ -24,6 +26,7 @@ export type SettingsRoutes = {
 
 export const SETTINGS_SCREENS: ScreenRegistry<SettingsRoutes> = {
   Onboarding: () => OnboardingScreen,
+  OnboardingAccount: () => OnboardingAccountScreen,
   OnboardingZone: () => OnboardingZoneScreen,
   Settings: () => SettingsScreen,
   ChangeLocation: () => ChangeLocationScreen,

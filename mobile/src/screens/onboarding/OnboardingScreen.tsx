@@ -6,10 +6,11 @@ import { useWindowDimensions } from 'react-native';
 import { SceneScreen } from '../../components/layout/SceneScreen';
 import { LocationForm } from '../../components/onboarding/LocationForm';
 import { Column } from '../../components/ui/Column';
+import { IconButton } from '../../components/ui/IconButton';
 import { Text } from '../../components/ui/Text';
 
 /** The scene takes the height that the form and one error message leave free. */
-const FORM_HEIGHT = 490;
+const FORM_HEIGHT = 460;
 const MINIMUM_SCENE_HEIGHT_RATIO = 0.22;
 
 export function OnboardingScreen(): ReactElement {
@@ -22,7 +23,16 @@ export function OnboardingScreen(): ReactElement {
   }
 
   return (
-    <SceneScreen sceneHeightRatio={Math.max(1 - FORM_HEIGHT / height, MINIMUM_SCENE_HEIGHT_RATIO)}>
+    <SceneScreen
+      sceneHeightRatio={Math.max(1 - FORM_HEIGHT / height, MINIMUM_SCENE_HEIGHT_RATIO)}
+      cornerControl={
+        <IconButton
+          icon="person-outline"
+          accessibilityLabel={t('account')}
+          onPress={() => navigation.navigate('OnboardingAccount')}
+        />
+      }
+    >
       <Column gap="xs">
         <Text variant="title" role="heading">
           {t('title')}
