@@ -41,3 +41,7 @@ it('selects starter crops from different families', () => {
 
   expect(crops.map(({ id }) => id)).toEqual(['radish', 'lettuce']);
 });
+
+it('selects no perennial as a starter crop', () => {
+  expect(selectStarterCrops([getCrop('blackcurrant')], 1)).toEqual([]);
+});

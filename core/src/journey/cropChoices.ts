@@ -31,10 +31,10 @@ function isCompatiblePair(crop: Crop, otherCrop: Crop): boolean {
   return crop.family !== otherCrop.family && findPairing(crop.id, otherCrop.id)?.relation !== 'antagonist';
 }
 
-/** Returns the first `count` of `rankedCrops` that share no family and include no antagonists. */
+/** Returns the first `count` of `rankedCrops` that share no family and include no antagonists or perennials. */
 export function selectStarterCrops(rankedCrops: readonly Crop[], count: number): Crop[] {
   const selectedCrops: Crop[] = [];
-  for (const crop of rankedCrops) {
+  for (const crop of rankedCrops.filter(({ lifecycle }) => lifecycle !== 'perennial')) {
     if (selectedCrops.length >= count) break;
     if (selectedCrops.every((selectedCrop) => isCompatiblePair(crop, selectedCrop))) selectedCrops.push(crop);
   }

@@ -1,6 +1,6 @@
 import { JOURNEY_STEP_COUNT } from '@plotling/core/contracts/journey';
 import { JOURNEY_STEPS, type JourneyStepName } from '@plotling/core/journey/journeyProgress';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column } from '../ui/Column';
 import { IconButton } from '../ui/IconButton';
@@ -9,13 +9,7 @@ import { Text } from '../ui/Text';
 import { StepSegments } from './StepSegments';
 import { useJourneyNavigation } from './useJourneyNavigation';
 
-interface StepHeaderProps {
-  stepName: JourneyStepName;
-  /** A control that precedes the close button. */
-  children?: ReactNode;
-}
-
-export function StepHeader({ stepName, children }: StepHeaderProps): ReactElement {
+export function StepHeader({ stepName }: { stepName: JourneyStepName }): ReactElement {
   const { t } = useTranslation('journey');
   const { openOverview, closeJourney } = useJourneyNavigation();
   return (
@@ -27,10 +21,7 @@ export function StepHeader({ stepName, children }: StepHeaderProps): ReactElemen
         </Text>
         <StepSegments openStepName={stepName} color="primary" trackColor="border" />
       </Column>
-      <Row>
-        {children}
-        <IconButton icon="close" accessibilityLabel={t('close')} onPress={closeJourney} />
-      </Row>
+      <IconButton icon="close" accessibilityLabel={t('close')} onPress={closeJourney} />
     </Row>
   );
 }

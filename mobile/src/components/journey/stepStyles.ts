@@ -3,6 +3,8 @@ import type { Tone } from '../../theme/colors';
 import type { SpotName } from '../illustrations/SpotIllustration';
 import type { IconName } from '../ui/Icon';
 
+export const JOURNEY_BADGE_ID = 'journey-complete';
+
 export const STEP_STYLES: Record<JourneyStepName, { icon: IconName; tone: Tone; illustration: SpotName }> = {
   spot: { icon: 'sunny', tone: 'warning', illustration: 'step-spot' },
   bed: { icon: 'grid', tone: 'harvest', illustration: 'step-design' },

@@ -62,7 +62,7 @@ export const journey = {
     lesson:
       'Look for level ground near a tap, away from trees. Open sky to the {{direction}} gives the most sun.',
     sunDirection: { north: 'south', south: 'north' },
-    photoPrompt: 'Snap it on a clear day, if you can.',
+    photoPrompt: 'Add photos from a clear day, if you can',
     times: { morning: 'Morning', noon: 'Noon', afternoon: 'Afternoon' },
     addPhoto: '{{time}}: add a photo',
     removePhoto: '{{time}}: remove the photo',
@@ -72,24 +72,6 @@ export const journey = {
     hoursHint: 'On a summer day, how long does sun fall on the ground here? A good guess will do.',
     assess: 'Check my spot',
     useHoursOnly: 'Continue on hours alone',
-  },
-  bed: {
-    lesson:
-      'A raised bed is a box of good soil on top of the ground. There is no digging, and far less weeding.',
-    showAdvice: 'Advice on size and soil',
-    openPlanner: 'Open the planner',
-    size: {
-      title: 'Start small',
-      text: '{{size}} is plenty for a first year. Keep it no wider than {{width}}, so you can reach the middle without stepping in.',
-    },
-    frame: {
-      title: 'Make the frame',
-      text: 'Buy a kit, or screw four untreated boards together. Lay plain cardboard underneath to smother the grass.',
-    },
-    soil: {
-      title: 'Fill it well',
-      text: 'Mix topsoil with compost, both sold in bags, and fill to the top. The shopping list in the planner works out how much.',
-    },
   },
   crops: {
     lesson:
@@ -104,8 +86,7 @@ export const journey = {
       'Your growing season looks very short. Check your frost dates in Settings, or pick any crop in the planner.',
     showMore: 'Show more',
     showMoreIn: 'Show more: {{section}}',
-    difficulty: { easy: 'Easy', moderate: 'Needs some care', hard: 'Tricky' },
-    facts: '{{difficulty}} · about {{days}} days',
+    facts: '{{difficulty}} · ready in about {{days}} days',
     perennialFacts: '{{difficulty}} · comes back each year',
     needsMoreSun: 'Would like more sun than this bed gets',
     choose: 'Choose {{crop}}',
@@ -119,22 +100,9 @@ export const journey = {
     placement: 'Each crop you choose goes in the best free square.',
     noBed: 'Your plants need a bed to go in first.',
   },
-  schedule: {
-    yearRound: 'Plant at any time of year',
-    now: {
-      sowOutdoors: 'Sow now, until {{date}}',
-      transplant: 'Plant now, until {{date}}',
-      sowIndoors: 'Sow indoors now',
-    },
-    later: {
-      sowOutdoors: 'Sow from {{date}}',
-      transplant: 'Plant out from {{date}}',
-      sowIndoors: 'Sow indoors from {{date}}',
-    },
-  },
   planting: {
     lesson:
-      'Rake the soil level, water it, and mark out {{cellSize}} squares with string. Then take one crop at a time.',
+      'Rake the soil level, water it, and mark the squares with strings {{cellSize}} apart. Then take one crop at a time.',
     cropPlanted: '{{crop}}, planted',
     buy: {
       seed: 'You need a packet of seeds.',
@@ -145,6 +113,7 @@ export const journey = {
     },
     planted: 'Planted on {{date}}. Nicely done.',
 
+    inSeason: 'Now is a good time. {{supplies}}',
     tooEarlyTitle: 'Wait until about {{date}}',
     tooEarly: 'The weather will not suit {{crop}} before then.',
     indoorOption: 'Or raise your own: sow indoors {{dates}}.',
@@ -160,11 +129,11 @@ export const journey = {
       spacing: {
         title: 'Mark the spots',
         text_one: 'One plant goes in the middle of the square. It likes {{spacing}} of room.',
-        text_other: '{{count}} fit in one square, about {{spacing}} apart.',
+        text_other: 'Space them {{spacing}} apart, which fits {{count}} plants in a square.',
       },
       seed: {
         title: 'Sow the seeds',
-        text: 'Sow two seeds at each spot, {{depth}} deep, and pat the soil down. If both come up, snip off the weaker one.',
+        text: 'Sow {{depth}} deep, cover, and pat the soil down. If two come up in one spot, snip off the weaker.',
       },
       seedling: {
         title: 'Plant them out',
@@ -202,17 +171,16 @@ export const journey = {
       companion: 'Grow {{crop}} beside {{partners}}',
       antagonist: 'Keep {{crop}} a square away from {{partners}}',
     },
-    tradition: '{{reason}} (Garden lore, not proven.)',
+    tradition: '{{reason}} (Garden tradition, not proven.)',
     noPairings:
       'Some crops help their neighbours, and some share pests. Nothing in your bed clashes, so plant it as drawn.',
     markPlanted: 'I planted it',
-    plantLater: 'Plant later',
+    nextStep: 'Next step',
     noPlants: 'Choose your plants to get the exact depth and spacing for each.',
     generalSowing: 'Sow seeds about twice as deep as they are wide, and pat the soil down.',
   },
   routine: {
-    lesson:
-      'Little and often is the secret. There are only three jobs, and each one appears on Today when it is due.',
+    lesson: 'A few minutes a day is all it takes. Each of these three jobs appears on Today when it is due.',
     startsAtPlanting: 'Nothing is planted yet, so these jobs start on the day you plant.',
     howTo: 'How to do each job',
     water: {
@@ -230,7 +198,7 @@ export const journey = {
     notifications: {
       title: 'Allow notifications?',
       reasons: {
-        free: 'They carry frost and dry-spell warnings, if you move to a plan that has them.',
+        free: 'Paid plans use them to warn you of frost or a dry spell.',
         grower: 'We can then warn you of a dry spell or a ripe crop while the app is closed.',
         cultivator: 'We can then warn you of frost, dry spells and pests while the app is closed.',
       },
@@ -243,14 +211,14 @@ export const journey = {
   },
   harvest: {
     lesson:
-      'The days are only a guide, so trust what you see. Pick in the cool of the morning, and cut rather than tug.',
+      'The days are only a guide, so trust what you see. Pick in the cool of the morning, and rinse before you eat.',
     notPlanted: 'Still to plant',
     progress: 'Day {{day}} of about {{total}}',
     progressLabel: 'Growth of {{crop}}',
 
     ready: 'Day {{day}} · should be ready',
     outOfSeason: 'Waiting for its picking season',
-    duration: 'Ready about {{days}} days later',
+    duration: 'Ready about {{days}} days after planting',
     ripeness: 'How to tell it is ready',
     log: 'Log harvest',
     logCrop: 'Log harvest: {{crop}}',
@@ -258,7 +226,7 @@ export const journey = {
     harvestedTitle: 'Your first harvest is in',
     harvested: 'You grew that yourself. One step to go.',
     waiting: 'No rush. Today will tell you when it is time.',
-    window: 'Pick {{dates}}',
+    window: 'Best picked {{dates}}',
     teaserTitle: 'Know the best days to pick',
     teaser: 'Get a dated harvest window for each plant, and an alert when it opens.',
     emptyTitle: 'Quick crops to start with',
@@ -268,6 +236,7 @@ export const journey = {
     title: 'You are a gardener',
     message: 'From bare ground to food on the table. You did that.',
     badge: 'Badge earned',
+    namedBadge: 'Badge earned · {{name}}',
     lockedTitle: 'Your badge is close',
     locked_one: 'One more step, and it is yours.',
     locked_other: 'Finish these {{count}} steps, and it is yours.',

@@ -85,7 +85,7 @@ describe('step 6', () => {
       ...buildGarden({ cropId: 'radish', plantedOn: '2027-04-30' }),
     });
 
-    expect(screen.getByText('Pick 20 May – 4 Jun')).toBeOnTheScreen();
+    expect(screen.getByText('Best picked 20 May – 4 Jun')).toBeOnTheScreen();
   });
 });
 

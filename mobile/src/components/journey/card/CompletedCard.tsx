@@ -5,6 +5,7 @@ import { sizes } from '../../../theme/spacing';
 import { BadgeEmblem } from '../../progress/BadgeEmblem';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
+import { JOURNEY_BADGE_ID } from '../stepStyles';
 
 export function CompletedCard(): ReactElement {
   const { t } = useTranslation('journey');
@@ -14,7 +15,7 @@ export function CompletedCard(): ReactElement {
       <ListRow
         title={t('card.complete')}
         subtitle={t('card.revisit')}
-        leading={<BadgeEmblem badgeId="journey-complete" size={sizes.tile} />}
+        leading={<BadgeEmblem badgeId={JOURNEY_BADGE_ID} size={sizes.tile} />}
         onPress={() => navigation.navigate('Journey')}
       />
     </ListCard>

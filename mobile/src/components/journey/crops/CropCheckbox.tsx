@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { radii } from '../../../theme/radii';
+import { StyleSheet } from 'react-native';
 import { sizes } from '../../../theme/spacing';
-import { createStyleHook } from '../../../theme/theme';
-import { Icon } from '../../ui/Icon';
+import { AddIndicator } from '../../calendar/AddIndicator';
 import { Touchable } from '../../ui/Touchable';
 
 interface CropCheckboxProps {
@@ -14,29 +13,24 @@ interface CropCheckboxProps {
 
 export function CropCheckbox({ cropName, isChecked, onPress }: CropCheckboxProps): ReactElement {
   const { t } = useTranslation('journey');
-  const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-checked={isChecked}
       accessibilityLabel={t('crops.choose', { crop: cropName })}
       onPress={onPress}
-      style={[styles.control, isChecked && styles.checked]}
+      style={styles.target}
     >
-      <Icon name={isChecked ? 'checkmark' : 'add'} color={isChecked ? 'onPrimary' : 'text'} />
+      <AddIndicator status={isChecked ? 'added' : 'available'} />
     </Touchable>
   );
 }
 
-const useStyles = createStyleHook(({ colors }) => ({
-  control: {
+const styles = StyleSheet.create({
+  target: {
     width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
+    alignSelf: 'stretch',
+    alignItems: 'flex-end',
     justifyContent: 'center',
-    borderRadius: radii.round,
-    borderWidth: 1,
-    borderColor: colors.border,
   },
-  checked: { borderColor: colors.primary, backgroundColor: colors.primary },
-}));
+});

@@ -24,7 +24,7 @@ export function CropChooser({ bed }: { bed: Bed }): ReactElement {
   const { completeStep } = useJourneyNavigation();
   const { recommendations, sunClass } = useRecommendations();
   const { placements, toggleCrop, addStarterCrops, clearChoices } = useCropChoices(bed);
-  const saveMutation = useSaveBedMutation();
+  const saveMutation = useSaveBedMutation({ onStored: clearChoices });
   const hasPlantsElsewhere = useSnapshot(({ beds }) =>
     beds.some(({ id, plants }) => id !== bed.id && plants.length > 0),
   );

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme/spacing';
+import { describeWindow } from '../../crops/describeWindow';
+import { SowKindLabel } from '../../crops/SowKindLabel';
 import { YearBar } from '../../crops/YearBar';
 import { CropTile } from '../../illustrations/CropTile';
 import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
-import { formatPlantingWindow } from '../formatPlantingWindow';
 
 interface RecommendationRowProps {
   recommendation: CropRecommendation;
@@ -23,11 +24,11 @@ export function RecommendationRow({
   onPress,
   trailing,
 }: RecommendationRowProps): ReactElement {
-  const { t } = useTranslation('journey');
+  const { t } = useTranslation(['journey', 'crops']);
   const { crop, outdoorWindow, hasEnoughSun } = recommendation;
-  const timing = formatPlantingWindow(outdoorWindow, useToday());
+  const timing = describeWindow(outdoorWindow, useToday());
   const facts = t(crop.lifecycle === 'perennial' ? 'crops.perennialFacts' : 'crops.facts', {
-    difficulty: t(`crops.difficulty.${crop.difficulty}`),
+    difficulty: t(`crops:difficulty.${crop.difficulty}`),
     days: crop.daysToMaturity,
   });
   const sunWarning = hasEnoughSun ? null : t('crops.needsMoreSun');
@@ -44,7 +45,7 @@ export function RecommendationRow({
           <Column fill gap="xs">
             <Column>
               <Text variant="bodyStrong">{crop.name}</Text>
-              <Text variant="label">{timing}</Text>
+              <SowKindLabel kind={outdoorWindow.kind} text={timing} />
               <Text variant="caption" color="textMuted">
                 {facts}
               </Text>

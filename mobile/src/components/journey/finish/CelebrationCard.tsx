@@ -2,10 +2,12 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useBadgesQuery } from '../../../api/progress';
 import { BadgeEmblem } from '../../progress/BadgeEmblem';
 import { Column } from '../../ui/Column';
 import { HeroCard } from '../../ui/HeroCard';
 import { Text } from '../../ui/Text';
+import { JOURNEY_BADGE_ID } from '../stepStyles';
 import { ConfettiPiece } from './ConfettiPiece';
 
 const BADGE_SIZE = 132;
@@ -15,6 +17,7 @@ const BURST_DURATION_MS = 900;
 
 export function CelebrationCard(): ReactElement {
   const { t } = useTranslation('journey');
+  const badge = useBadgesQuery().data?.find(({ id }) => id === JOURNEY_BADGE_ID);
   const progress = useSharedValue(0);
   const badgeStyle = useAnimatedStyle(() => ({ transform: [{ scale: progress.get() }] }));
 
@@ -30,12 +33,12 @@ export function CelebrationCard(): ReactElement {
           <ConfettiPiece key={index} index={index} pieceCount={PIECE_COUNT} progress={progress} />
         ))}
         <Animated.View style={badgeStyle}>
-          <BadgeEmblem badgeId="journey-complete" size={BADGE_SIZE} />
+          <BadgeEmblem badgeId={JOURNEY_BADGE_ID} size={BADGE_SIZE} />
         </Animated.View>
       </Column>
       <Column gap="xs">
         <Text variant="eyebrow" color="heroAccent" align="center">
-          {t('finish.badge')}
+          {badge ? t('finish.namedBadge', { name: badge.name }) : t('finish.badge')}
         </Text>
         <Text variant="title" role="heading" color="onHero" align="center">
           {t('finish.title')}
@@ -48,4 +51,4 @@ export function CelebrationCard(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ stage: { height: STAGE_HEIGHT, overflow: 'hidden' } });
+const styles = StyleSheet.create({ stage: { height: STAGE_HEIGHT } });

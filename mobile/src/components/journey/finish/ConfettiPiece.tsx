@@ -9,8 +9,8 @@ const COLOR_NAMES = ['heroAccent', 'terracotta', 'onHeroMuted', 'sun'] as const;
 
 /** Spreads any number of pieces evenly around the centre. */
 const GOLDEN_ANGLE_RADIANS = 2.4;
-const MAXIMUM_OFFSET = { x: 150, y: 80 };
-const MINIMUM_DISTANCE = 0.6;
+const MAXIMUM_OFFSET = { x: 120, y: 80 };
+const MINIMUM_DISTANCE = 0.7;
 
 interface ConfettiPieceProps {
   index: number;

@@ -21,7 +21,7 @@ export function Recap({ cropCount }: { cropCount: number }): ReactElement {
 
   const completedOn = completedAt ? toLocalDate(new Date(completedAt)) : today;
   const dayCount = countDaysBetween(toLocalDate(new Date(createdAt)), completedOn) + 1;
-  const figures = [
+  const figures: { value: string; label: string }[] = [
     { value: String(dayCount), label: t('finish.dayCount', { count: dayCount }) },
     { value: String(cropCount), label: t('finish.cropCount', { count: cropCount }) },
     { value: String(xp), label: t('finish.xp') },

@@ -53,6 +53,11 @@ export function GrowthCard({ plant, remainingDays, onLogHarvest }: GrowthCardPro
             progress={fraction}
             color={tone}
           />
+          {hasPredictions && harvestWindow && (
+            <Text variant="captionStrong" color="textMuted">
+              {t('harvest.window', { dates: formatDateRange(harvestWindow) })}
+            </Text>
+          )}
         </Column>
       </Row>
       <Column>
@@ -61,7 +66,7 @@ export function GrowthCard({ plant, remainingDays, onLogHarvest }: GrowthCardPro
           {crop.guidance.ripeness}
         </Text>
       </Column>
-      <Row wrap justify="space-between">
+      <Row>
         <Button
           label={t('harvest.log')}
           accessibilityLabel={t('harvest.logCrop', { crop: crop.name })}
@@ -71,11 +76,6 @@ export function GrowthCard({ plant, remainingDays, onLogHarvest }: GrowthCardPro
           isCompact
           onPress={onLogHarvest}
         />
-        {hasPredictions && harvestWindow && (
-          <Text variant="labelStrong" color="harvest">
-            {t('harvest.window', { dates: formatDateRange(harvestWindow) })}
-          </Text>
-        )}
       </Row>
     </Card>
   );

@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { useClimate } from '../../../api/snapshot';
 import { useToday } from '../../../hooks/useToday';
 import { CropSheet } from '../../crops/CropSheet';
+import { describeWindow } from '../../crops/describeWindow';
 import { CropTile } from '../../illustrations/CropTile';
 import { Section } from '../../layout/Section';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
-import { formatPlantingWindow } from '../formatPlantingWindow';
 
 /** Says when each crop can be planted and how long it then takes. */
 export function UnplantedCropList({
@@ -28,7 +28,7 @@ export function UnplantedCropList({
   function describeTiming(crop: Crop): string {
     const window = findNextOutdoorWindow(crop, climate, today);
     const duration = t('harvest.duration', { days: crop.daysToMaturity });
-    return window ? `${formatPlantingWindow(window, today)}\n${duration}` : duration;
+    return window ? `${describeWindow(window, today)}\n${duration}` : duration;
   }
 
   if (cropIds.length === 0) return null;

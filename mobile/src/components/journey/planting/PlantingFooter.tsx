@@ -34,7 +34,7 @@ export function PlantingFooter({ isPlanned, isInSeason, onMarkPlanted }: Plantin
         style={styles.button}
       />
       <Button
-        label={t('planting.plantLater')}
+        label={t('planting.nextStep')}
         variant={isInSeason ? 'outlined' : 'filled'}
         trailingIcon="arrow-forward"
         onPress={() => completeStep('planting')}

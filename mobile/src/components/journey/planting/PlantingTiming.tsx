@@ -7,8 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useClimate } from '../../../api/snapshot';
 import { useToday } from '../../../hooks/useToday';
 import { formatDateRange } from '../../../locales/formatDates';
+import { describeWindow } from '../../crops/describeWindow';
 import { Banner } from '../../ui/Banner';
-import { formatPlantingWindow } from '../formatPlantingWindow';
 
 /** Says when to plant `crop` and what to buy. `plantedOn` is null while it is planned. */
 export function PlantingTiming({
@@ -47,8 +47,8 @@ export function PlantingTiming({
       <Banner
         tone="primary"
         icon="leaf"
-        title={formatPlantingWindow(outdoorWindow, today)}
-        message={supplies}
+        title={describeWindow(outdoorWindow, today)}
+        message={t('planting.inSeason', { supplies })}
       />
     );
   }

@@ -63,13 +63,13 @@ export function SpotStep(): ReactElement {
       lesson={t('spot.lesson', { direction: t(`spot.sunDirection.${hemisphere}`) })}
       footer={renderFooter()}
     >
-      <SpotPhotos
-        photoIdByTime={form.values.photoIdByTime}
-        onChange={(photoIdByTime) => form.changeValues({ photoIdByTime })}
-      />
       <SunHoursCard
         hours={observedSunHours}
         onChange={(hours) => form.changeValues({ observedSunHours: hours })}
+      />
+      <SpotPhotos
+        photoIdByTime={form.values.photoIdByTime}
+        onChange={(photoIdByTime) => form.changeValues({ photoIdByTime })}
       />
     </StepLayout>
   );
