@@ -10,7 +10,7 @@ import {
 import { createRandomPicker, type RandomPicker } from './randomPicker';
 
 /** A count of evaluated swaps bounds the search. A time limit would make the result depend on the device. */
-const EVALUATION_BUDGET = 40_000;
+const EVALUATION_BUDGET = 100_000;
 const MAXIMUM_RESTART_COUNT = 60;
 const PERTURBATION_SWAP_COUNT = 4;
 const RANDOM_SEED = 1;

@@ -19,7 +19,7 @@ const CROWDED_MEAN_SPACING_CM = 1.5 * CELL_SIZE_CM;
 
 /** Returns whether the two crops are too large for neighbouring cells. */
 export function areCrowded(crop: Crop, otherCrop: Crop): boolean {
-  return (crop.spacingCm + otherCrop.spacingCm) / 2 > CROWDED_MEAN_SPACING_CM;
+  return (crop.spacingCm + otherCrop.spacingCm) / 2 >= CROWDED_MEAN_SPACING_CM;
 }
 
 /** Returns the cost of two crops in neighbouring cells. It is symmetric, and lower is better. */

@@ -19,6 +19,7 @@ import { usePlanEditor } from './state/usePlanEditor';
 import { usePlanIssues } from './state/usePlanIssues';
 import { PlannerContext } from './state/usePlanner';
 import { usePlannerSheets } from './state/usePlannerSheets';
+import { useUnsavedNotice } from './state/useUnsavedNotice';
 import { StatusStrip } from './status/StatusStrip';
 
 interface BedPlannerProps {
@@ -41,6 +42,7 @@ export function BedPlanner({ bedId, sunClass = 'full', header, onSaved }: BedPla
   const crops = useCropChoices(editor.plan.sunClass);
   const issues = usePlanIssues(editor);
   const saving = useBedSaving(editor, onSaved);
+  useUnsavedNotice(!header && editor.hasChanges && !saving.isSaving);
 
   // From iOS 26, a swipe anywhere on the screen goes back by default, which would compete with dragging.
   useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);

@@ -4,7 +4,7 @@ import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { SCREEN_MARGIN, spacing } from '../../../theme/spacing';
-import type { Dimensions } from '../../beds/bedGeometry';
+import { getBedDimensions, type Dimensions } from '../../beds/bedGeometry';
 import { IconButton } from '../../ui/IconButton';
 import { useDragController } from '../drag/dragContexts';
 import { usePlanner } from '../state/usePlanner';
@@ -27,6 +27,7 @@ export function PlannerCanvas(): ReactElement {
   const { isZoomed, cameraStyle, toggleZoom } = useCanvasCamera(metrics);
   const gesture = useCanvasGesture(plants, metrics, placement.pressCell);
   const canZoom = metrics.maximumZoom > 1;
+  const drawnCellSize = metrics.cellSize * metrics.maximumZoom;
 
   function measureViewport({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     setViewport({ width: layout.width, height: layout.height });
@@ -42,8 +43,8 @@ export function PlannerCanvas(): ReactElement {
           onLayout={measureViewport}
           style={styles.viewport}
         >
-          <Animated.View style={[styles.bed, cameraStyle]}>
-            <PlannerGrid cellSize={metrics.cellSize * metrics.maximumZoom} hasCounts={isZoomed || !canZoom} />
+          <Animated.View style={[styles.bed, getBedDimensions(metrics, drawnCellSize), cameraStyle]}>
+            <PlannerGrid cellSize={drawnCellSize} hasCounts={isZoomed || !canZoom} />
           </Animated.View>
         </Animated.View>
       </GestureDetector>

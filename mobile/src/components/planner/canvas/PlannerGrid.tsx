@@ -7,7 +7,13 @@ import { PlannerCell } from './PlannerCell';
 
 export function PlannerGrid({ cellSize, hasCounts }: { cellSize: number; hasCounts: boolean }): ReactElement {
   const { editor, placement, issues } = usePlanner();
-  const cells = describeCells(editor.plan, useDrag(), issues, editor.growingPlantIds);
+  const drag = useDrag();
+  const cells = describeCells(editor.plan, {
+    source: drag?.source ?? placement.selection,
+    dropTarget: drag?.cell ?? null,
+    issues,
+    growingPlantIds: editor.growingPlantIds,
+  });
   return (
     <BedFrame size={editor.plan} cellSize={cellSize}>
       {cells.map((cell) => (

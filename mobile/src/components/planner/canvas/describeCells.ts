@@ -2,45 +2,54 @@ import type { Cell } from '@plotling/core/contracts/beds';
 import { indexPlantsByCell, isSameCell, listCells } from '@plotling/core/planner/cells';
 import { removePlant } from '@plotling/core/planner/editLayout';
 import type { BedPlan } from '@plotling/core/planner/mergeBedPlans';
-import { findCompanions, findConflicts, type NeighbourPair } from '@plotling/core/planner/neighbourPairs';
+import {
+  findCellPairing,
+  findCompanions,
+  findConflicts,
+  type NeighbourPair,
+} from '@plotling/core/planner/neighbourPairs';
 import type { IconName } from '../../ui/Icon';
-import type { Drag } from '../drag/dragContexts';
-import { applyPlacement } from '../state/placementSource';
+import type { Relation } from '../relationMarkers';
+import { applyPlacement, type PlacementSource } from '../state/placementSource';
 import type { PlanIssue } from '../status/describeIssues';
-
-type Relation = 'conflict' | 'companion';
 
 /** Only primitives, so that a memoised cell re-renders only when it looks different. */
 export interface CellAppearance extends Cell {
   cropId?: string;
   relation?: Relation;
+  /** For a free cell, the relation that the selected or dragged crop would have in it. */
+  potentialRelation?: Relation;
   hintIcon?: IconName;
   isGrowing?: boolean;
-  isDropTarget?: boolean;
+  /** True for the drop target, and for the plant that is selected to move. */
+  isOutlined?: boolean;
 }
 
-/** Returns the plan as it would be if the finger were released now. */
-function previewDrop(plan: BedPlan, { source, cell }: Drag): BedPlan {
-  if (cell) return applyPlacement(plan, source, cell);
-  return source.plantId ? removePlant(plan, source.plantId) : plan;
+interface CellContext {
+  /** What is being dragged, or else what is selected. */
+  source: PlacementSource | null;
+  /** The cell under the finger during a drag. */
+  dropTarget: Cell | null;
+  issues: PlanIssue[];
+  growingPlantIds: ReadonlySet<string>;
 }
 
 function toRelationEntries(pairs: NeighbourPair[], relation: Relation): [string, Relation][] {
   return pairs.flatMap(({ plant, otherPlant }) => [plant, otherPlant]).map(({ id }) => [id, relation]);
 }
 
+/** During a drag, the cells show the plan as it would be if the finger were released. */
 export function describeCells(
   plan: BedPlan,
-  drag: Drag | null,
-  issues: PlanIssue[],
-  growingPlantIds: ReadonlySet<string>,
+  { source, dropTarget, issues, growingPlantIds }: CellContext,
 ): CellAppearance[] {
-  const layout = drag ? previewDrop(plan, drag) : plan;
+  const layout = source && dropTarget ? applyPlacement(plan, source, dropTarget) : plan;
+  const planWithoutSource = source?.plantId ? removePlant(plan, source.plantId) : plan;
   const plantsByCell = indexPlantsByCell(layout);
   // Later entries win, so a conflict hides a companion.
   const relationByPlantId = new Map([
     ...toRelationEntries(findCompanions(layout), 'companion'),
-    ...toRelationEntries(findConflicts(layout), 'conflict'),
+    ...toRelationEntries(findConflicts(layout), 'antagonist'),
   ]);
   const hints = issues.filter(({ tone }) => tone === 'warning');
   const hintIconByPlantId = new Map(
@@ -49,17 +58,20 @@ export function describeCells(
 
   return listCells(layout).map((cell, cellIndex) => {
     const plant = plantsByCell.get(cellIndex);
-    if (!plant) return cell;
+    if (!plant) {
+      const pairing = source && findCellPairing(planWithoutSource, source.cropId, cell);
+      return { ...cell, potentialRelation: pairing?.relation };
+    }
     const relation = relationByPlantId.get(plant.id);
-    if (drag?.cell && isSameCell(drag.cell, cell))
-      return { ...cell, relation: relation ?? 'companion', isDropTarget: true };
-    const { id, cropId } = plant;
+    if (dropTarget && isSameCell(dropTarget, cell))
+      return { ...cell, relation: relation ?? 'companion', isOutlined: true };
     return {
       ...cell,
-      cropId,
+      cropId: plant.cropId,
       relation,
-      hintIcon: hintIconByPlantId.get(id),
-      isGrowing: growingPlantIds.has(id),
+      hintIcon: relation === 'antagonist' ? undefined : hintIconByPlantId.get(plant.id),
+      isGrowing: growingPlantIds.has(plant.id),
+      isOutlined: plant.id === source?.plantId,
     };
   });
 }

@@ -37,7 +37,7 @@ export function PlannerToolbar(): ReactElement {
       </Row>
       {plan.plants.length === 0 ? (
         <ToolbarChip
-          icon="bulb"
+          icon="color-wand"
           label={t('ideas')}
           accessibilityLabel={t('ideas')}
           tone="primary"

@@ -15,7 +15,6 @@ const ILLUSTRATION_SIZE = 56;
 const INITIAL_SCALE = 0.7;
 /** Keeps the crop visible above the finger. */
 const LIFT_DISTANCE = 44;
-const LIFT_DURATION_MS = motion.fastMs;
 
 export function DraggedCrop({ drag }: { drag: Drag }): ReactElement {
   const styles = useStyles();
@@ -24,7 +23,7 @@ export function DraggedCrop({ drag }: { drag: Drag }): ReactElement {
   const liftProgress = useSharedValue(0);
 
   useEffect(() => {
-    liftProgress.set(withTiming(1, { duration: LIFT_DURATION_MS }));
+    liftProgress.set(withTiming(1, { duration: motion.fastMs }));
   }, [liftProgress]);
 
   const animatedStyle = useAnimatedStyle(() => ({

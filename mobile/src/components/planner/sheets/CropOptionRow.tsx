@@ -1,18 +1,20 @@
-import type { Pairing } from '@plotling/core/catalogue/pairings';
 import { formatDate } from '@plotling/core/dates/formatDate';
 import type { CropOption } from '@plotling/core/planner/cropOptions';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { sizes } from '../../../theme/spacing';
+import { CellMarker } from '../../beds/CellMarker';
 import { CropTile } from '../../illustrations/CropTile';
 import { IconButton } from '../../ui/IconButton';
 import { ListRow } from '../../ui/ListRow';
+import { RELATION_MARKERS, type Relation } from '../relationMarkers';
 import { usePlanner } from '../state/usePlanner';
 
 interface CropOptionRowProps {
   option: CropOption;
   /** The crop's relation to the neighbours of the cell being planted. */
-  relation: Pairing['relation'] | undefined;
+  relation: Relation | undefined;
   onPress: () => void;
 }
 
@@ -27,16 +29,21 @@ function describeSuitability({ outdoorWindow, canPlantNow, hasEnoughSun }: CropO
 export function CropOptionRow({ option, relation, onPress }: CropOptionRowProps): ReactElement {
   const { inspectCrop } = usePlanner().sheets;
   const { crop } = option;
-  const isConflict = relation === 'antagonist';
+  const marker = relation && RELATION_MARKERS[relation];
   const detail = relation
-    ? t(isConflict ? 'planner:cell.conflict' : 'planner:cell.companion')
+    ? t(`planner:picker.${relation}`)
     : t('planner:perSquare', { count: crop.plantsPerCell });
 
   return (
     <ListRow
       title={crop.name}
       subtitle={`${detail} · ${describeSuitability(option)}`}
-      leading={<CropTile cropId={crop.id} size={sizes.tile} tone={isConflict ? 'danger' : 'primary'} />}
+      leading={
+        <View>
+          <CropTile cropId={crop.id} size={sizes.control} tone={marker?.tone} />
+          {marker && <CellMarker {...marker} cellSize={sizes.control} />}
+        </View>
+      }
       trailing={
         <IconButton
           icon="information-circle-outline"

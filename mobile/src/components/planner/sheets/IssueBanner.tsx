@@ -7,7 +7,7 @@ import type { PlanIssue } from '../status/describeIssues';
 export function IssueBanner({ issue }: { issue: PlanIssue }): ReactElement {
   const { t } = useTranslation('planner');
   const { arranging, sheets } = usePlanner();
-  const { tone, icon, title, message, fixableConflicts } = issue;
+  const { tone, icon, title, message, note, fixableConflicts } = issue;
 
   function fixIssue(): void {
     sheets.closeSheet();
@@ -15,5 +15,13 @@ export function IssueBanner({ issue }: { issue: PlanIssue }): ReactElement {
   }
 
   const action = fixableConflicts.length > 0 ? { label: t('issues.fixIt'), onPress: fixIssue } : undefined;
-  return <Banner tone={tone} icon={icon} title={title} message={message} action={action} />;
+  return (
+    <Banner
+      tone={tone}
+      icon={icon}
+      title={title}
+      message={note ? `${message} ${note}` : message}
+      action={action}
+    />
+  );
 }

@@ -1,4 +1,3 @@
-import { isSameBedInput } from '@plotling/core/planner/isSameBedInput';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../ui/IconTile';
@@ -8,7 +7,7 @@ import { Sheet } from '../../ui/Sheet';
 import { usePlanner } from '../state/usePlanner';
 
 const MENU_ITEMS = [
-  { sheetName: 'starterPlans', icon: 'bulb', tone: 'primary' },
+  { sheetName: 'starterPlans', icon: 'color-wand', tone: 'primary' },
   { sheetName: 'shopping', icon: 'cart', tone: 'harvest' },
   { sheetName: 'details', icon: 'resize', tone: 'info' },
   { sheetName: 'advice', icon: 'hammer', tone: 'warning' },
@@ -35,7 +34,7 @@ export function MenuSheet(): ReactElement {
             onPress={() => sheets.openSheet(sheetName)}
           />
         ))}
-        {!isSameBedInput(editor.plan, editor.storedPlan) && (
+        {editor.hasChanges && (
           <ListRow
             title={t('menu.discard')}
             titleColor="danger"

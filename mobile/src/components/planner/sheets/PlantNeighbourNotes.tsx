@@ -13,14 +13,20 @@ export function PlantNeighbourNotes({ plant }: { plant: Placement }): ReactEleme
   const { t } = useTranslation('planner');
   const { editor, issues } = usePlanner();
   const neighbourCropIds = new Set(listNeighbours(editor.plan, plant).map(({ cropId }) => cropId));
+  const ownIssues = issues
+    .filter(({ plantIds }) => plantIds.includes(plant.id))
+    .map((issue) => ({
+      ...issue,
+      fixableConflicts: issue.fixableConflicts.filter(
+        (pair) => pair.plant.id === plant.id || pair.otherPlant.id === plant.id,
+      ),
+    }));
 
   return (
     <>
-      {issues
-        .filter(({ plantIds }) => plantIds.includes(plant.id))
-        .map((issue) => (
-          <IssueBanner key={issue.key} issue={issue} />
-        ))}
+      {ownIssues.map((issue) => (
+        <IssueBanner key={issue.key} issue={issue} />
+      ))}
       {[...neighbourCropIds].map((cropId) => {
         const pairing = findPairing(plant.cropId, cropId);
         if (pairing?.relation !== 'companion') return null;

@@ -31,6 +31,7 @@ export interface BedDraft {
   /** The plan without the draft's changes. */
   storedPlan: BedPlan;
   plan: BedPlan;
+  hasChanges: boolean;
   /** True when the stored bed has changed since the draft's last edit. */
   isMerged: boolean;
   canUndo: boolean;
@@ -68,14 +69,18 @@ export function useBedDraft(bedId: string | undefined, sunClass: SunClass): BedD
   }, [draft, storedPlan, hemisphere]);
   const revision = { base: storedPlan, plan };
 
+  function storeRevision(next: Revision): void {
+    setDraft(isSameBedInput(next.base, next.plan) ? undefined : { ...next, newBedId });
+  }
+
   function changePlan(nextPlan: BedPlan): void {
     if (isSameBedInput(plan, nextPlan)) return;
     setHistory({ past: [revision, ...past].slice(0, MAXIMUM_UNDO_COUNT), future: [] });
-    setDraft({ newBedId, base: storedPlan, plan: nextPlan });
+    storeRevision({ base: storedPlan, plan: nextPlan });
   }
 
   function restoreRevision(restored: Revision): void {
-    setDraft({ newBedId, base: restored.base, plan: { ...restored.plan, name: plan.name } });
+    storeRevision({ base: restored.base, plan: { ...restored.plan, name: plan.name } });
   }
 
   function undoChange(): void {
@@ -96,11 +101,12 @@ export function useBedDraft(bedId: string | undefined, sunClass: SunClass): BedD
     storedBed,
     storedPlan,
     plan,
+    hasChanges: !isSameBedInput(plan, storedPlan),
     isMerged: storedBed !== undefined && draft !== undefined && plan !== draft.plan,
     canUndo: past.length > 0,
     canRedo: future.length > 0,
     changePlan,
-    renameBed: (nextName) => setDraft({ newBedId, base: storedPlan, plan: { ...plan, name: nextName } }),
+    renameBed: (nextName) => storeRevision({ base: storedPlan, plan: { ...plan, name: nextName } }),
     undoChange,
     redoChange,
     clearDraft: () => setDraft(undefined),

@@ -4,6 +4,7 @@ import type { BedPlan } from '@plotling/core/planner/mergeBedPlans';
 import { findCellPairing } from '@plotling/core/planner/neighbourPairs';
 import { t } from 'i18next';
 import type { Drag } from '../drag/dragContexts';
+import { RELATION_MARKERS } from '../relationMarkers';
 import { applyPlacement } from '../state/placementSource';
 import type { PlannerStatus } from './plannerStatus';
 
@@ -37,7 +38,5 @@ export function describeDrag(plan: BedPlan, drag: Drag): PlannerStatus {
   const pairing = findCellPairing(applyPlacement(plan, source, cell), source.cropId, cell);
   if (!pairing)
     return { tone: 'primary', icon: 'checkmark-circle', title, message: t('planner:drag.neutral') };
-  return pairing.relation === 'antagonist'
-    ? { tone: 'danger', icon: 'warning', title, message: pairing.reason }
-    : { tone: 'primary', icon: 'heart', title, message: pairing.reason };
+  return { ...RELATION_MARKERS[pairing.relation], title, message: pairing.reason };
 }

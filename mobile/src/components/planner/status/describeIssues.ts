@@ -21,6 +21,8 @@ export interface PlanIssue {
   icon: IconName;
   title: string;
   message: string;
+  /** Follows `message` where there is room. */
+  note?: string;
   plantIds: string[];
   /** The conflicts in which at least one plant is not growing yet. */
   fixableConflicts: PlantPairing[];
@@ -54,12 +56,15 @@ function describeConflicts(
   { growingPlantIds }: IssueContext,
 ): PlanIssue {
   const { reason, basis } = conflicts[0].pairing;
+  const crop = getCrop(conflicts[0].otherPlant.cropId).name;
+  const otherCrop = getCrop(conflicts[0].plant.cropId).pluralName;
   return {
     key,
     tone: 'danger',
     icon: 'warning',
-    title: reason,
-    message: t(`planner:issues.conflict.${basis}`),
+    title: t(`planner:issues.conflict.${basis}.title`, { crop, otherCrop }),
+    message: reason,
+    note: t(`planner:issues.conflict.${basis}.note`),
     plantIds: conflicts.flatMap(({ plant, otherPlant }) => [plant.id, otherPlant.id]),
     fixableConflicts: conflicts.filter(
       ({ plant, otherPlant }) => !growingPlantIds.has(plant.id) || !growingPlantIds.has(otherPlant.id),
