@@ -1,0 +1,68 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { isCropId } from '@plotling/core/catalogue/crops';
+import { z } from 'zod';
+import { ASSETS_DIRECTORY } from '../../../paths';
+
+const COACH_DIRECTORY = join(ASSETS_DIRECTORY, 'coach');
+
+const cropIdsSchema = z.array(z.string().refine(isCropId, 'must be a crop id from the catalogue'));
+
+const topicSchema = z.strictObject({
+  /** A question, which the app also offers as a suggestion. */
+  title: z.string(),
+  /** Other ways in which beginners ask it. */
+  phrasings: z.array(z.string()).min(1),
+  /** Empty for a topic that applies to every crop. */
+  cropIds: cropIdsSchema.default([]),
+});
+
+/** Measurements are metric, in the forms that `convertMeasurements` recognises. */
+const articleSchema = topicSchema.extend({ verdict: z.string(), text: z.string() });
+
+const computedTopicSchema = topicSchema.extend({
+  intent: z.enum([
+    'watering',
+    'feeding',
+    'planting',
+    'companions',
+    'harvest',
+    'frost',
+    'pests',
+    'growing',
+    'spacing',
+    'sunlight',
+    'varieties',
+  ]),
+  /** The topic matches only a question that names a crop. */
+  requiresCrop: z.boolean(),
+});
+
+const vocabularySchema = z.strictObject({
+  stopWords: z.string().transform((words) => words.split(' ')),
+  /** Each key stands for the words and phrases in its list. */
+  synonyms: z.record(z.string(), z.array(z.string())),
+  /** Names that the catalogue lacks, each with the most typical crop. */
+  cropAliases: z.record(z.string(), cropIdsSchema.element),
+});
+
+export type Article = z.infer<typeof articleSchema>;
+export type ComputedTopic = z.infer<typeof computedTopicSchema>;
+export type Topic = Article | ComputedTopic;
+
+function readJsonFile(path: string): unknown {
+  return JSON.parse(readFileSync(join(COACH_DIRECTORY, path), 'utf8'));
+}
+
+export const ARTICLES: Article[] = readdirSync(join(COACH_DIRECTORY, 'articles')).flatMap((fileName) =>
+  articleSchema.array().parse(readJsonFile(join('articles', fileName))),
+);
+export const TOPICS: Topic[] = [
+  ...computedTopicSchema.array().parse(readJsonFile('computedTopics.json')),
+  ...ARTICLES,
+];
+export const VOCABULARY = vocabularySchema.parse(readJsonFile('vocabulary.json'));
+
+export function isArticle(topic: Topic): topic is Article {
+  return 'text' in topic;
+}
