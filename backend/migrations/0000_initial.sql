@@ -302,7 +302,8 @@ ALTER TABLE "active_days" ADD CONSTRAINT "active_days_user_id_users_id_fk" FOREI
 ALTER TABLE "xp_entries" ADD CONSTRAINT "xp_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_user_id_type_target_id_occurrence_index" ON "alerts" USING btree ("user_id","type","target_id","occurrence");--> statement-breakpoint
 CREATE INDEX "alerts_user_id_due_at_id_index" ON "alerts" USING btree ("user_id","due_at","id");--> statement-breakpoint
-CREATE INDEX "alerts_state_user_id_index" ON "alerts" USING btree ("state","user_id") WHERE state in ('pending', 'sent');--> statement-breakpoint
+CREATE INDEX "alerts_open_index" ON "alerts" USING btree ("user_id") WHERE state in ('pending', 'sent');--> statement-breakpoint
+CREATE INDEX "alerts_pending_index" ON "alerts" USING btree ("user_id") WHERE state = 'pending';--> statement-breakpoint
 CREATE INDEX "push_messages_user_id_index" ON "push_messages" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "push_messages_expires_at_index" ON "push_messages" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
