@@ -29,19 +29,17 @@ export async function insertPhotoScore({ database }, user, { plantId, localDate,
   const key = randomUUID();
   const takenAt = `${localDate}T15:00:00Z`;
   await database.insert(mediaFiles).values({ key, userId: user.id, createdAt: takenAt });
-  await database
-    .insert(plantPhotos)
-    .values({
-      id: randomUUID(),
-      userId: user.id,
-      plantId,
-      key,
-      takenAt,
-      localDate,
-      isoWeek: getIsoWeekKey(localDate),
-      score,
-      findings: [],
-      anomaly,
-      leafCover: 0.5,
-    });
+  await database.insert(plantPhotos).values({
+    id: randomUUID(),
+    userId: user.id,
+    plantId,
+    key,
+    takenAt,
+    localDate,
+    isoWeek: getIsoWeekKey(localDate),
+    score,
+    findings: [],
+    anomaly,
+    leafCover: 0.5,
+  });
 }

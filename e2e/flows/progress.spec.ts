@@ -1,5 +1,5 @@
 import { createBed, logCare, logHarvest } from '@plotling/backend/test/gardenFixtures';
-import { getSnapshot } from '@plotling/backend/test/progressFixtures';
+import { getSnapshot, startNextSeason } from '@plotling/backend/test/progressFixtures';
 import sharp from 'sharp';
 import { getButton, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
@@ -55,4 +55,27 @@ test('the progress card is shared as a PNG image', async ({ page, backend, openA
   ]);
 
   expect((await sharp(await download.path()).metadata()).format).toBe('png');
+});
+
+test('an offline check-in advances the weekly mission', async ({ page, backend, openApp, setOffline }) => {
+  await openApp(await backend.createUser());
+  await setOffline(true);
+
+  await getButton(page, 'Check in').tap();
+
+  await expect(page.getByRole('button', { name: /^This week/ })).toContainText('1 of');
+});
+
+test('an earlier season can be chosen', async ({ page, backend, openApp }) => {
+  const user = await backend.createUser();
+  await logCare(user, { bedId: (await createBed(user)).id });
+  await backend.setClock('2028-04-01T10:00:00-05:00');
+  await startNextSeason(user);
+  await openApp(user);
+  await openTab(page, 'Progress');
+
+  await getButton(page, '2028, choose a season').tap();
+  await getButton(page, '2027 season, Finished').tap();
+
+  await expect(page.getByText('1 log on 1 day')).toBeVisible();
 });

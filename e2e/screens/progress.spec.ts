@@ -31,12 +31,20 @@ test('progress with two seasons', async ({ page, backend, openApp }) => {
   await captureScreen(page, 'progress/overview');
 
   await page.getByRole('img', { name: /^Harvest by month/ }).tap();
-  await scrollToHeading(page, '2027 season');
-  await captureScreen(page, 'progress/harvest');
-
   await page.getByRole('img', { name: /^Care activity/ }).tap();
-  await scrollToHeading(page, 'Care activity');
-  await captureScreen(page, 'progress/care-and-health');
+  await scrollToHeading(page, 'Harvest');
+  await captureScreen(page, 'progress/harvest-and-care');
+
+  await scrollToHeading(page, 'Weekly mission');
+  await captureScreen(page, 'progress/missions');
+
+  await scrollToHeading(page, '2027 season');
+  await captureScreen(page, 'progress/crops-and-health');
+
+  await getButton(page, '2027, choose a season').tap();
+  await expect(page.getByText('Growing now')).toBeVisible();
+  await captureScreen(page, 'progress/season-picker');
+  await getButton(page, 'Close').tap();
 
   await getButton(page, 'Write my summary').tap();
   await expect(page.getByText('What did well', { exact: true })).toBeVisible();
@@ -69,6 +77,9 @@ test('progress with two seasons', async ({ page, backend, openApp }) => {
 test('progress of a new account', async ({ page, backend, openApp }) => {
   await backend.setClock('2027-05-15T10:00:00-05:00');
   await openApp(await backend.createUser());
+  await page.getByRole('button', { name: /^This week/ }).evaluate((tile) => tile.scrollIntoView());
+  await captureScreen(page, 'progress/today-tiles-weekend');
+
   await openTab(page, 'Progress');
   await expect(page.getByText('Your season in pictures')).toBeVisible();
   await captureScreen(page, 'progress/empty');
@@ -108,15 +119,18 @@ test('streak after a used Freeze', async ({ page, backend, openApp }) => {
   await captureScreen(page, 'progress/streak-frozen');
 });
 
-test('comparison with three seasons', async ({ page, backend, openApp }) => {
-  const user = await backend.createUser();
-  for (const year of [2028, 2029]) {
-    await backend.setClock(`${year}-04-01T10:00:00-05:00`);
+test('progress with three southern seasons', async ({ page, backend, openApp }) => {
+  const user = await backend.createUser({ profile: { lat: -37.81, lon: 144.96 } });
+  for (const year of [2027, 2028]) {
+    await backend.setClock(`${year}-09-01T10:00:00-05:00`);
     await startNextSeason(user);
   }
   await acknowledgeCelebrations(user);
   await openApp(user);
   await openTab(page, 'Progress');
+  await expect(page.getByText('Spring challenges')).toBeVisible();
+  await captureScreen(page, 'progress/southern');
+
   await page.getByRole('button', { name: /^Compare seasons/ }).tap();
   await expect(page.getByText('Total weight')).toBeVisible();
   await captureScreen(page, 'progress/comparison-pickers');

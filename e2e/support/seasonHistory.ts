@@ -72,7 +72,7 @@ export async function createUserWithHistory(backend) {
     year: 2027,
     cropCount: 7,
     yieldFactor: 1,
-    careIntervalDays: { water: 3, feed: 15, pestCheck: 5 },
+    careIntervalDays: { water: 2, feed: 13, pestCheck: 5 },
   });
   await checkInOnDates(
     user,

@@ -75,7 +75,7 @@ const WEEKLY_MISSIONS: readonly Mission[] = [
   {
     id: 'regular-care',
     title: 'Log care on 4 days',
-    tip: 'Watering, feeding, pest checks and odd jobs all count.',
+    tip: 'Any kind of care counts.',
     goalType: 'anyCare',
     target: 4,
     xp: 50,
@@ -92,7 +92,7 @@ const WEEKLY_MISSIONS: readonly Mission[] = [
   {
     id: 'odd-jobs',
     title: 'Do an odd job on 3 days',
-    tip: 'Weed, mulch or tidy, then log it as other care.',
+    tip: 'Weed or tidy, then log it as other care.',
     goalType: 'other',
     target: 3,
     xp: 40,
@@ -142,7 +142,7 @@ const SEASONAL_CHALLENGES: readonly Mission[] = [
   {
     id: 'spring-watering',
     title: 'Water on 15 days this spring',
-    tip: 'Young roots are shallow, so keep the top of the soil damp.',
+    tip: 'Young roots are shallow and dry out fast.',
     goalType: 'water',
     target: 15,
     xp: 150,
@@ -151,7 +151,7 @@ const SEASONAL_CHALLENGES: readonly Mission[] = [
   },
   {
     id: 'spring-pest-checks',
-    title: 'Look for pests in 4 spring weeks',
+    title: 'Do 4 weekly pest checks',
     tip: 'Slugs and aphids love soft new growth.',
     goalType: 'pestCheck',
     target: 4,
@@ -181,7 +181,7 @@ const SEASONAL_CHALLENGES: readonly Mission[] = [
   },
   {
     id: 'summer-photos',
-    title: 'Take photos in 6 summer weeks',
+    title: 'Take 6 weeks of photos',
     tip: 'Stand in the same spot each week to see the change.',
     goalType: 'photo',
     target: 6,
@@ -192,7 +192,7 @@ const SEASONAL_CHALLENGES: readonly Mission[] = [
   },
   {
     id: 'summer-feeds',
-    title: 'Feed in 3 summer weeks',
+    title: 'Feed in 3 different weeks',
     tip: 'Fruiting crops are hungriest once they flower.',
     goalType: 'feed',
     target: 3,
@@ -223,7 +223,7 @@ const SEASONAL_CHALLENGES: readonly Mission[] = [
   {
     id: 'autumn-odd-jobs',
     title: 'Tidy up on 5 days this autumn',
-    tip: 'Clear, compost or mulch, then log it as other care.',
+    tip: 'Clear or mulch, then log it as other care.',
     goalType: 'other',
     target: 5,
     xp: 120,
@@ -241,7 +241,7 @@ const SEASONAL_CHALLENGES: readonly Mission[] = [
   },
   {
     id: 'winter-care',
-    title: 'Log care in 5 winter weeks',
+    title: 'Log care in 5 different weeks',
     tip: 'Winter crops grow slowly, but still like a visit.',
     goalType: 'anyCare',
     target: 5,

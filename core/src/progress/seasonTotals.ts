@@ -25,3 +25,7 @@ export function getSeasonTotals({ crops, careCounts, careDays }: SeasonFigures):
     meanScore: photoCount === 0 ? null : Math.round(scoreSum / photoCount),
   };
 }
+
+export function hasCareOrHarvest({ careDays, harvestMonths }: SeasonFigures): boolean {
+  return careDays.length > 0 || harvestMonths.length > 0;
+}

@@ -11,6 +11,8 @@ import { acknowledgeCelebration } from './celebrations/celebrationService';
 import { getSeasonFigures, writeSeasonSummary } from './figures/seasonFiguresService';
 import { listMissions } from './missions/missionService';
 
+const SUMMARY_ROUTE_CONFIG = { rateLimit: { max: 30, timeWindow: '1 minute' } };
+
 export function registerProgressRoutes(app: HttpServer, dependencies: Dependencies): void {
   app.get('/badges', { schema: { response: { 200: badgeSchema.array() } } }, (request) =>
     listBadges(request.user, dependencies),
@@ -33,7 +35,7 @@ export function registerProgressRoutes(app: HttpServer, dependencies: Dependenci
 
   app.post(
     '/seasons/:id/summary',
-    { schema: { params: idParamsSchema, response: { 200: seasonSchema } } },
+    { schema: { params: idParamsSchema, response: { 200: seasonSchema } }, config: SUMMARY_ROUTE_CONFIG },
     (request) => writeSeasonSummary(request.user, request.params.id, dependencies),
   );
 }

@@ -7,7 +7,7 @@ import { useTheme } from '../../theme/theme';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
-import { BarChartBand } from './BarChartBand';
+import { BarChartBand, COMPARISON_OPACITY } from './BarChartBand';
 import { BAR_CHART_HEIGHT, getBarChartLayout, PLOT_LEFT, type Bar } from './barChartLayout';
 import { ChartSurface } from './ChartSurface';
 import { useAxisLabelProps } from './useAxisLabelProps';
@@ -78,7 +78,7 @@ export function BarChart({ accessibilityLabel, bars, unit, legend }: BarChartPro
       )}
       {legend && (
         <Row wrap gap="xs" justify="center">
-          <View style={[styles.swatch, { backgroundColor: colors.border }]} />
+          <View style={[styles.swatch, { backgroundColor: colors.textMuted, opacity: COMPARISON_OPACITY }]} />
           <Text variant="caption" color="textMuted">
             {legend.comparisonName}
           </Text>

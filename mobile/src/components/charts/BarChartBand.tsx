@@ -8,6 +8,7 @@ import { FONT_FAMILIES } from '../../theme/typography';
 import { BAR_CHART_HEIGHT, getBarPath, PLOT_LEFT, type Bar, type BarChartLayout } from './barChartLayout';
 import { useAxisLabelProps } from './useAxisLabelProps';
 
+export const COMPARISON_OPACITY = 0.3;
 const COMPARISON_WIDTH_RATIO = 0.44;
 const BAR_GAP = 2;
 
@@ -45,7 +46,8 @@ export function BarChartBand({ bar, index, layout, isSelected }: BarChartBandPro
       {bar.comparisonValue !== undefined && (
         <Path
           d={getBarPath(groupLeft, scaleY(bar.comparisonValue), comparisonWidth - BAR_GAP)}
-          fill={colors.border}
+          fill={colors.textMuted}
+          opacity={COMPARISON_OPACITY}
         />
       )}
       <Path d={getBarPath(barLeft, scaleY(bar.value), barWidth)} fill={colors.terracotta} />

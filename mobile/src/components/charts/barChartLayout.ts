@@ -2,7 +2,7 @@ import { scaleLinear } from 'd3-scale';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
 
-export const BAR_CHART_HEIGHT = 148;
+export const BAR_CHART_HEIGHT = 136;
 export const PLOT_LEFT = spacing.xxl;
 const PLOT_TOP = spacing.xl + spacing.xs;
 const PLOT_BOTTOM = BAR_CHART_HEIGHT - spacing.xl;

@@ -4,30 +4,21 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBadgesQuery, useMissionsQuery } from '../../api/progress';
 import { ExportRow } from '../account/ExportRow';
-import { Section } from '../layout/Section';
 import { IconTile } from '../ui/IconTile';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 import { QueryFallback } from '../ui/QueryFallback';
 import { BadgesCard } from './badges/BadgesCard';
-import { SeasonDashboard } from './dashboard/SeasonDashboard';
+import { SeasonDetails } from './dashboard/SeasonDetails';
+import { SeasonHighlights } from './dashboard/SeasonHighlights';
 import { MissionsCard } from './missions/MissionsCard';
-import { SeasonChips } from './seasons/SeasonChips';
-import { useStartedSeasons } from './seasons/useStartedSeasons';
 
-const SKELETON_HEIGHTS = [146, 300, 220];
+const SKELETON_HEIGHTS = [146, 220, 220];
 
 /** The parts of the Progress tab that need more than the snapshot. */
-export function ProgressSections({
-  season,
-  onSelectSeason,
-}: {
-  season: Season;
-  onSelectSeason: (seasonId: string) => void;
-}): ReactElement {
+export function ProgressSections({ season }: { season: Season }): ReactElement {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
-  const seasons = useStartedSeasons();
   const badgesQuery = useBadgesQuery();
   const missionsQuery = useMissionsQuery();
   if (!badgesQuery.data || !missionsQuery.data) {
@@ -42,13 +33,9 @@ export function ProgressSections({
   return (
     <>
       <BadgesCard badges={badgesQuery.data} />
+      <SeasonHighlights season={season} />
       <MissionsCard missions={missionsQuery.data} />
-      <Section title={t('seasonTitle', { name: season.name })}>
-        {seasons.length > 1 && (
-          <SeasonChips seasons={seasons} selectedId={season.id} onSelect={onSelectSeason} />
-        )}
-      </Section>
-      <SeasonDashboard key={season.id} season={season} />
+      <SeasonDetails season={season} />
       <ListCard>
         <ListRow
           title={t('comparison.title')}

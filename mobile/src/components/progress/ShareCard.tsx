@@ -5,7 +5,7 @@ import { getSeasonTotals } from '@plotling/core/progress/seasonTotals';
 import { formatWeight } from '@plotling/core/units/units';
 import type { ReactElement, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useSnapshot } from '../../api/snapshot';
 import { sizes, spacing } from '../../theme/spacing';
 import { createStyleHook } from '../../theme/theme';
@@ -19,7 +19,7 @@ import { listEarnedBadges } from './badges/badgeOrder';
 import { RankEmblem } from './ranks/RankEmblem';
 import { useStreak } from './streak/useStreak';
 
-const SCENE_HEIGHT = 190;
+const SCENE_HEIGHT_TO_WINDOW_WIDTH = 0.61;
 const RANK_EMBLEM_SIZE = 96;
 const MAXIMUM_BADGE_COUNT = 5;
 
@@ -34,6 +34,7 @@ interface ShareCardProps {
 export function ShareCard({ seasonName, figures, badges, ref }: ShareCardProps): ReactElement {
   const { t } = useTranslation('progress');
   const styles = useStyles();
+  const { width } = useWindowDimensions();
   const { rank, xp, units } = useSnapshot(({ user }) => ({
     rank: user.rank,
     xp: user.xp,
@@ -53,7 +54,7 @@ export function ShareCard({ seasonName, figures, badges, ref }: ShareCardProps):
   return (
     // Android can capture only a view that is not collapsed into its parent.
     <View ref={ref} collapsable={false} testID="share-card" style={styles.card}>
-      <GardenScene height={SCENE_HEIGHT} />
+      <GardenScene height={Math.round(width * SCENE_HEIGHT_TO_WINDOW_WIDTH)} />
       <Column gap="lg" style={styles.body}>
         <Column align="center" gap="xs">
           <RankEmblem rankNumber={rank} size={RANK_EMBLEM_SIZE} />

@@ -3,6 +3,13 @@ export const progress = {
   fraction: '{{value}} of {{total}}',
   xp: '{{amount}} XP',
   seasonTitle: '{{name}} season',
+  seasonPicker: {
+    title: 'Choose a season',
+    open: '{{name}}, choose a season',
+    active: 'Growing now',
+    closed: 'Finished',
+    selected: 'Showing',
+  },
   ranks: {
     title: 'Ranks',
     number: 'Rank {{rank}}',
@@ -26,7 +33,7 @@ export const progress = {
     promotionAction: 'Keep growing',
     mottos: {
       seedling: 'Every garden starts here.',
-      sprout: "You've broken the surface. The habit is taking root.",
+      sprout: 'The habit is taking root.',
       sower: 'A little and often is paying off.',
       planter: 'You know your way around a trowel now.',
       gardener: 'No more "just a beginner". You are a gardener.',
@@ -83,6 +90,7 @@ export const progress = {
     daysLeft_other: '{{count}} days left',
     restTitle: 'Enjoy the weekend',
     restMessage: 'New mission on Monday',
+    noWeeklyMission: 'Enjoy the weekend. Your next mission starts on Monday.',
     noChallenges: 'New challenges start on {{date}}.',
   },
   celebrations: {
@@ -118,7 +126,7 @@ export const progress = {
   care: {
     title: 'Care activity',
     empty: 'Each day that you water, feed or check for pests turns a square green.',
-    logs_zero: 'No care logged',
+    logs_zero: 'no logs',
     logs_one: '{{count}} log',
     logs_other: '{{count}} logs',
     total_one: '{{logs}} on {{count}} day',
@@ -132,14 +140,14 @@ export const progress = {
     title: 'Plant health',
     empty: 'Take a weekly photo of a plant to start its trend line.',
     teaser: 'Weekly photos turn into a health trend for every crop.',
+    onePoint: 'One more weekly photo turns this into a trend line.',
     average: 'average score',
     wholeGarden: 'Whole garden',
     chartLabel: 'Health score by week, out of 100.',
   },
   summary: {
     title: 'Season summary',
-    pitch:
-      'Your coach reads the season’s records and tells you what did well, what struggled and what to change.',
+    pitch: 'Your coach reads your records and tells you what did well, what struggled and what to change.',
     write: 'Write my summary',
     rewrite: 'Update summary',
     source: 'Based on your {{name}} records',
@@ -161,6 +169,7 @@ export const progress = {
     feed: 'Feeds',
     pestCheck: 'Pest checks',
     meanScore: 'Average health score',
+    bestCrop: 'Led by {{name}}',
     notGrown: 'Not grown',
     noPhotos: 'No photos',
   },

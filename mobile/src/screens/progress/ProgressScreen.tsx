@@ -8,6 +8,7 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { ProgressSections } from '../../components/progress/ProgressSections';
 import { RankCard } from '../../components/progress/ranks/RankCard';
 import { RankUpCard } from '../../components/progress/ranks/RankUpCard';
+import { SeasonPicker } from '../../components/progress/seasons/SeasonPicker';
 import { useStartedSeasons } from '../../components/progress/seasons/useStartedSeasons';
 import { IconButton } from '../../components/ui/IconButton';
 
@@ -28,6 +29,9 @@ export function ProgressScreen(): ReactElement {
     <Screen
       header={
         <TabHeader title={t('title')}>
+          {seasons.length > 1 && (
+            <SeasonPicker seasons={seasons} selectedSeason={season} onSelect={setSeasonId} />
+          )}
           <IconButton
             icon="share-outline"
             accessibilityLabel={t('share.open')}
@@ -44,7 +48,7 @@ export function ProgressScreen(): ReactElement {
       ) : (
         <RankCard onPress={() => navigation.navigate('Ranks')} />
       )}
-      <ProgressSections season={season} onSelectSeason={setSeasonId} />
+      <ProgressSections key={season.id} season={season} />
     </Screen>
   );
 }

@@ -15,7 +15,7 @@ import { Text } from '../../components/ui/Text';
 import { EVENT_STYLES } from '../../theme/eventStyles';
 
 const AWARD_ROWS = [
-  { awardType: 'checkIn', icon: 'sunny', tone: 'warning' },
+  { awardType: 'checkIn', icon: 'flame', tone: 'harvest' },
   { awardType: 'careLog', ...EVENT_STYLES.water },
   { awardType: 'weeklyPhoto', ...EVENT_STYLES.photo },
   { awardType: 'harvest', ...EVENT_STYLES.harvest },

@@ -23,7 +23,7 @@ function formatCount(count: number, noun: string): string {
   return `${count === 0 ? 'no' : count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-function formatYield({ weightG, itemCount, harvestCount }: Yield, units: UnitSystem): string {
+function describeYield({ weightG, itemCount, harvestCount }: Yield, units: UnitSystem): string {
   const amount = weightG > 0 ? formatWeight(weightG, units) : formatCount(itemCount, 'piece');
   return `${amount} from ${formatCount(harvestCount, 'harvest')}`;
 }
@@ -45,13 +45,14 @@ function describeHarvest(figures: SeasonFigures, units: UnitSystem): string[] {
     (first, second) => second.weightG - first.weightG || second.itemCount - first.itemCount,
   );
   if (!bestCrop || !bestMonth) return [];
-  if (otherCrops.length === 0) return [`Your ${getCropName(bestCrop)} gave ${formatYield(bestCrop, units)}.`];
+  if (otherCrops.length === 0)
+    return [`Your ${getCropName(bestCrop)} gave ${describeYield(bestCrop, units)}.`];
 
   const peakText =
     otherMonths.length > 0 ? `, with the peak in ${formatMonth(getMonth(bestMonth.month))}` : '';
   return [
-    `You picked ${formatYield(getSeasonTotals(figures), units)}${peakText}.`,
-    `Your ${getCropName(bestCrop)} led the way with ${formatYield(bestCrop, units)}.`,
+    `You picked ${describeYield(getSeasonTotals(figures), units)}${peakText}.`,
+    `Your ${getCropName(bestCrop)} led the way with ${describeYield(bestCrop, units)}.`,
   ];
 }
 

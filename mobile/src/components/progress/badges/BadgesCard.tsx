@@ -8,7 +8,7 @@ import { Card } from '../../ui/Card';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { BadgeGrid } from './BadgeGrid';
-import { listEarnedBadges, listLockedBadges } from './badgeOrder';
+import { listEarnedBadges } from './badgeOrder';
 
 /** One row of the newest badges, filled up with the next ones to earn. */
 export function BadgesCard({ badges }: { badges: Badge[] }): ReactElement {
@@ -32,7 +32,10 @@ export function BadgesCard({ badges }: { badges: Badge[] }): ReactElement {
           onPress={() => navigation.navigate('Badges')}
         />
       </Row>
-      <BadgeGrid badges={[...earnedBadges, ...listLockedBadges(badges)]} maximumRowCount={1} />
+      <BadgeGrid
+        badges={[...earnedBadges, ...badges.filter(({ earnedAt }) => earnedAt === null)]}
+        maximumRowCount={1}
+      />
     </Card>
   );
 }

@@ -8,7 +8,7 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import type { Comparison } from './comparisonSections';
 
-const SEASON_COLORS = ['primary', 'bedFrame'] as const;
+const SEASON_COLORS = ['primary', 'gold'] as const;
 
 export function ComparisonRow({
   comparison: { label, cropId, measures },

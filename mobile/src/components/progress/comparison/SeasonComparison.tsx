@@ -5,8 +5,10 @@ import { useUnits } from '../../../api/snapshot';
 import { Section } from '../../layout/Section';
 import { ListCard } from '../../ui/ListCard';
 import { QueryFallback } from '../../ui/QueryFallback';
+import { Row } from '../../ui/Row';
 import { ComparisonRow } from './ComparisonRow';
 import { listComparisonSections } from './comparisonSections';
+import { SeasonHeadline } from './SeasonHeadline';
 
 const SKELETON_HEIGHTS = [170, 260, 170];
 
@@ -28,6 +30,10 @@ export function SeasonComparison({
 
   return (
     <>
+      <Row gap="md" align="stretch">
+        <SeasonHeadline name={firstSeason.name} figures={firstQuery.data} tone="primary" />
+        <SeasonHeadline name={secondSeason.name} figures={secondQuery.data} tone="warning" />
+      </Row>
       {listComparisonSections([firstQuery.data, secondQuery.data], units).map(({ title, comparisons }) => (
         <Section key={title} title={title}>
           <ListCard>

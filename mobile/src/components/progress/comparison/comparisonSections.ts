@@ -3,7 +3,7 @@ import type { SeasonFigures } from '@plotling/core/contracts/seasonFigures';
 import { getSeasonTotals, type SeasonTotals } from '@plotling/core/progress/seasonTotals';
 import { formatWeight, type UnitSystem } from '@plotling/core/units/units';
 import { getFixedT } from 'i18next';
-import { formatYield } from '../seasons/formatYield';
+import { formatTotalYield } from '../seasons/formatTotalYield';
 
 interface Measure {
   value: number;
@@ -30,7 +30,7 @@ function compareCrop(cropId: string, seasonFigures: SeasonFigures[], units: Unit
     label: getCrop(cropId).name,
     cropId,
     measures: cropFigures.map((crop) =>
-      crop ? { value: crop[field], text: formatYield(crop, units) } : { value: 0, text: t('notGrown') },
+      crop ? { value: crop[field], text: formatTotalYield(crop, units) } : { value: 0, text: t('notGrown') },
     ),
   };
 }

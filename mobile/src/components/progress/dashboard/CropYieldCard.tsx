@@ -11,7 +11,7 @@ import { Column } from '../../ui/Column';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
-import { formatYield } from '../seasons/formatYield';
+import { formatTotalYield } from '../seasons/formatTotalYield';
 import { ChartCard } from './ChartCard';
 
 const COLLAPSED_CROP_COUNT = 5;
@@ -35,7 +35,7 @@ export function CropYieldCard({ crops }: { crops: CropFigures[] }): ReactElement
               <Text variant="caption" color="textMuted" numberOfLines={1} fill>
                 {t('harvest.harvests', { count: crop.harvestCount })}
               </Text>
-              <Text variant="labelStrong">{formatYield(crop, units)}</Text>
+              <Text variant="labelStrong">{formatTotalYield(crop, units)}</Text>
             </Row>
             <View aria-hidden>
               <ProgressBar

@@ -8,7 +8,7 @@ import { useUnits } from '../../../api/snapshot';
 import { EVENT_STYLES } from '../../../theme/eventStyles';
 import { BarChart } from '../../charts/BarChart';
 import { HintRow } from '../HintRow';
-import { formatYield } from '../seasons/formatYield';
+import { formatTotalYield } from '../seasons/formatTotalYield';
 import { useStartedSeasons } from '../seasons/useStartedSeasons';
 import { ChartCard } from './ChartCard';
 import { describeWeightChange, getHarvestChart } from './harvestChart';
@@ -30,7 +30,7 @@ export function HarvestCard({ season, figures }: { season: Season; figures: Seas
     <ChartCard
       title={t('harvest.title')}
       note={previousFigures && describeWeightChange(figures, previousFigures)}
-      headline={formatYield(getSeasonTotals(figures), units)}
+      headline={formatTotalYield(getSeasonTotals(figures), units)}
     >
       <BarChart
         accessibilityLabel={t('harvest.chartLabel')}

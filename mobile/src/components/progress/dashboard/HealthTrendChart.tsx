@@ -8,6 +8,7 @@ import { LineChart } from '../../charts/LineChart';
 import type { ChartPoint, ChartSeries } from '../../charts/lineChartLayout';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
+import { Text } from '../../ui/Text';
 
 const MAXIMUM_SCORE = 100;
 const USUAL_MINIMUM_SCORE = 40;
@@ -56,6 +57,11 @@ export function HealthTrendChart({ healthWeeks }: { healthWeeks: HealthWeeks }):
         formatY={String}
         yDomain={[hasLowScore ? 0 : USUAL_MINIMUM_SCORE, MAXIMUM_SCORE]}
       />
+      {series[0]?.points.length === 1 && (
+        <Text variant="caption" color="textMuted" align="center">
+          {t('health.onePoint')}
+        </Text>
+      )}
       {hasSeveralCrops && (
         <ChipRow>
           {cropIds.map((cropId) => (

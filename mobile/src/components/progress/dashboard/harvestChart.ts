@@ -6,7 +6,7 @@ import { getSeasonTotals } from '@plotling/core/progress/seasonTotals';
 import { chooseWeightUnit, GRAMS_PER_UNIT, type UnitSystem } from '@plotling/core/units/units';
 import { t } from 'i18next';
 import type { Bar } from '../../charts/barChartLayout';
-import { formatYield } from '../seasons/formatYield';
+import { formatTotalYield } from '../seasons/formatTotalYield';
 
 const MONTHS_PER_YEAR = 12;
 const MINIMUM_MONTH_COUNT = 5;
@@ -45,14 +45,14 @@ export function getHarvestChart(
     const bar = {
       label: formatMonth(getMonth(month), 'short'),
       value: getValue(monthYield),
-      description: `${formatMonth(getMonth(month))}: ${formatYield(monthYield, units)}`,
+      description: `${formatMonth(getMonth(month))}: ${formatTotalYield(monthYield, units)}`,
     };
     if (!previousFigures) return bar;
 
     const previousYield = getMonthYield(previousFigures.harvestMonths, addMonths(month, -MONTHS_PER_YEAR));
     const comparisonText = t('harvest.yearBefore', {
       ns: 'progress',
-      amount: formatYield(previousYield, units),
+      amount: formatTotalYield(previousYield, units),
     });
     return {
       ...bar,

@@ -28,9 +28,11 @@ export function MissionGroup({
         <Text variant="bodyStrong" role="heading">
           {title}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {t('missions.daysLeft', { count: remainingDayCount })}
-        </Text>
+        {missions.length > 0 && (
+          <Text variant="caption" color="textMuted">
+            {t('missions.daysLeft', { count: remainingDayCount })}
+          </Text>
+        )}
       </Row>
       {missions.map((mission) => (
         <MissionRow key={mission.missionId} mission={mission} />

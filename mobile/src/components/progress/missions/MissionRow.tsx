@@ -17,7 +17,7 @@ const GOAL_STYLES: Record<GoalType, { icon: IconName; tone: Tone }> = {
   plantCare: EVENT_STYLES.other,
   note: { icon: 'pencil', tone: 'warning' },
   weighedHarvest: EVENT_STYLES.harvest,
-  checkIn: { icon: 'sunny', tone: 'warning' },
+  checkIn: STREAK_DAY_STYLES.active,
   activeDay: STREAK_DAY_STYLES.active,
 };
 

@@ -26,7 +26,7 @@ export function MissionsCard({ missions }: { missions: MissionProgress[] }): Rea
         title={t('missions.weekly')}
         remainingDayCount={countDaysBetween(today, getIsoWeekRange(today).endDate) + 1}
         missions={weeklyMission ? [weeklyMission] : []}
-        emptyMessage={t('missions.restMessage')}
+        emptyMessage={t('missions.noWeeklyMission')}
       />
       <Divider />
       <MissionGroup

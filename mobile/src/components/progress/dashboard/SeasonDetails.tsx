@@ -1,31 +1,28 @@
 import type { Season } from '@plotling/core/contracts/seasons';
+import { hasCareOrHarvest } from '@plotling/core/progress/seasonTotals';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSeasonFiguresQuery } from '../../../api/progress';
+import { Section } from '../../layout/Section';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
-import { QueryFallback } from '../../ui/QueryFallback';
-import { CareActivityCard } from './CareActivityCard';
 import { CropYieldCard } from './CropYieldCard';
-import { HarvestCard } from './HarvestCard';
 import { HealthCard } from './HealthCard';
 import { SeasonSummaryCard } from './SeasonSummaryCard';
 
-const SKELETON_HEIGHTS = [220, 220, 220];
-
-export function SeasonDashboard({ season }: { season: Season }): ReactElement {
+/** Renders nothing without figures, because `SeasonHighlights` shows the state of that request. */
+export function SeasonDetails({ season }: { season: Season }): ReactElement | null {
   const { t } = useTranslation('progress');
   const navigation = useNavigation();
-  const query = useSeasonFiguresQuery(season.id);
-  if (!query.data) return <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} isCompact />;
+  const figures = useSeasonFiguresQuery(season.id).data;
+  if (!figures) return null;
 
-  const figures = query.data;
   const harvestedCrops = figures.crops.filter(({ harvestCount }) => harvestCount > 0);
-  const isEmpty = harvestedCrops.length === 0 && figures.careDays.length === 0;
   return (
     <>
-      {isEmpty ? (
+      <Section title={t('seasonTitle', { name: season.name })} />
+      {!hasCareOrHarvest(figures) && (
         <Card>
           <EmptyState
             illustration="no-data"
@@ -38,13 +35,8 @@ export function SeasonDashboard({ season }: { season: Season }): ReactElement {
             isCompact
           />
         </Card>
-      ) : (
-        <>
-          <HarvestCard season={season} figures={figures} />
-          {harvestedCrops.length > 0 && <CropYieldCard crops={harvestedCrops} />}
-          <CareActivityCard season={season} figures={figures} />
-        </>
       )}
+      {harvestedCrops.length > 0 && <CropYieldCard crops={harvestedCrops} />}
       <HealthCard figures={figures} />
       <SeasonSummaryCard season={season} />
     </>
