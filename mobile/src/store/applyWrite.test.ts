@@ -6,7 +6,8 @@ import {
   buildSnapshot,
   buildUser,
 } from '@plotling/core/test/builders';
-import { applyWrite, applyWrites } from './applyWrite';
+import { applyPendingWrites } from './applyPendingWrites';
+import { applyWrite } from './applyWrite';
 import { getWriteRequest } from './writes';
 
 const NOW = '2027-05-11T09:00:00-05:00';
@@ -81,25 +82,32 @@ it('restores lastHarvestOn when a harvest is undone', () => {
 });
 
 it('ignores a log that was undone while still queued', () => {
-  expect(applyWrites(snapshot, buildCareEntries('water'))).toBe(snapshot);
+  expect(applyPendingWrites(snapshot, buildCareEntries('water'))).toBe(snapshot);
 });
 
 it('shows 10 XP in total for log, undo, log', () => {
   const [secondCreation] = buildCareEntries('water');
 
-  expect(applyWrites(snapshot, [...buildCareEntries('water'), secondCreation]).user.xp).toBe(10);
+  expect(applyPendingWrites(snapshot, [...buildCareEntries('water'), secondCreation]).user.xp).toBe(10);
 });
 
 it('counts a queued log once when the snapshot already includes it', () => {
   const [creation] = buildCareEntries('water');
 
-  expect(applyWrites(acknowledgeEntries(creation), [creation]).user.xp).toBe(10);
+  expect(applyPendingWrites(acknowledgeEntries(creation), [creation]).user.xp).toBe(10);
+});
+
+it('returns the same snapshot when a log is applied twice', () => {
+  const [creation] = buildCareEntries('feed');
+  const nextSnapshot = acknowledgeEntries(creation);
+
+  expect(applyWrite(nextSnapshot, creation)).toBe(nextSnapshot);
 });
 
 it('undoes a queued log that the snapshot already includes', () => {
   const [creation, deletion] = buildCareEntries('water');
 
-  expect(applyWrites(acknowledgeEntries(creation), [creation, deletion]).user.xp).toBe(0);
+  expect(applyPendingWrites(acknowledgeEntries(creation), [creation, deletion]).user.xp).toBe(0);
 });
 
 it('sends a plant removal with the date on which it was queued', () => {

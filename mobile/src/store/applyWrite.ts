@@ -4,8 +4,8 @@ import type { PlantChanges } from '@plotling/core/contracts/plants';
 import type { Snapshot } from '@plotling/core/contracts/snapshot';
 import { getInstantDate, type LocalDate } from '@plotling/core/dates/localDate';
 import { applyJourneyChanges } from '@plotling/core/journey/journeyProgress';
-import { getXpSourceKey } from '@plotling/core/progress/xp';
-import { createNextState } from '@reduxjs/toolkit';
+import { createNextState, weakMapMemoize } from '@reduxjs/toolkit';
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { addCareLog, addCheckIn, addHarvest, removeCareLog, removeHarvest } from './applyActivity';
 import { applyWriteToAlerts } from './applyWriteToAlerts';
 import { applyWriteToProgress } from './applyWriteToProgress';
@@ -69,42 +69,14 @@ function applyWriteToGarden(draft: Snapshot, { payload: write, queuedAt }: Queue
 
 /**
  * Predicts the snapshot after the server has applied `entry`. When its response was lost,
- * `snapshot` may include the write already; applying it again then changes nothing.
+ * `snapshot` may include the write already, and is then returned as it is.
+ * It is memoised, so replaying a long queue computes only the new entries.
  */
-export function applyWrite(snapshot: Snapshot, entry: QueueEntry<Write>): Snapshot {
-  return createNextState(snapshot, (draft) => {
+export const applyWrite = weakMapMemoize((snapshot: Snapshot, entry: QueueEntry<Write>): Snapshot => {
+  const nextSnapshot = createNextState(snapshot, (draft) => {
     applyWriteToProgress(draft, entry.payload);
     applyWriteToGarden(draft, entry);
     applyWriteToAlerts(draft, entry.payload);
   });
-}
-
-/** Returns the XP source key of the record that `write` creates or deletes. */
-function getRecordKey(write: Write): string | null {
-  if (write.type === 'createCareLog') return getXpSourceKey('careLog', write.careLog.id);
-  if (write.type === 'deleteCareLog') return getXpSourceKey('careLog', write.careLogId);
-  if (write.type === 'createHarvest') return getXpSourceKey('harvest', write.harvest.id);
-  if (write.type === 'deleteHarvest') return getXpSourceKey('harvest', write.harvestId);
-  return null;
-}
-
-/**
- * Applies `entries` in order. It skips a record that was created and undone before `snapshot` knew
- * of it, which also keeps the alerts that the record would have resolved.
- */
-export function applyWrites(snapshot: Snapshot, entries: QueueEntry<Write>[]): Snapshot {
-  const getKeys = (...types: Write['type'][]): Set<string | null> =>
-    new Set(
-      entries
-        .filter(({ payload }) => types.includes(payload.type))
-        .map(({ payload }) => getRecordKey(payload)),
-    );
-  const createdKeys = getKeys('createCareLog', 'createHarvest');
-  const deletedKeys = getKeys('deleteCareLog', 'deleteHarvest');
-  const isUndone = (key: string | null): boolean =>
-    createdKeys.has(key) &&
-    deletedKeys.has(key) &&
-    !snapshot.recentXpEntries.some(({ sourceKey }) => sourceKey === key);
-
-  return entries.filter(({ payload }) => !isUndone(getRecordKey(payload))).reduce(applyWrite, snapshot);
-}
+  return replaceEqualDeep(snapshot, nextSnapshot);
+});

@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { applyWrites } from './applyWrite';
+import { applyPendingWrites } from './applyPendingWrites';
 import { shareResults } from './shareResults';
 import type { AppState } from './store';
 
-const applyWritesWithSharing = shareResults(applyWrites);
+const applyWritesWithSharing = shareResults(applyPendingWrites);
 
 /** Selects the server's snapshot with the queued writes applied. Unchanged parts keep their identity. */
 export const selectSnapshot = createSelector(

@@ -11,8 +11,10 @@ import { getWriteRequest, type Write } from './writes';
 
 /** The server's response has no `undoRecords`, so a refetch keeps the cached ones. */
 function mergeSnapshots(cachedData: unknown, nextData: unknown): unknown {
+  const nextSnapshot = nextData as LocalSnapshot;
+  if (nextSnapshot.undoRecords) return nextSnapshot;
   const undoRecords = (cachedData as LocalSnapshot | undefined)?.undoRecords ?? [];
-  return replaceEqualDeep(cachedData, { undoRecords, ...(nextData as LocalSnapshot) });
+  return replaceEqualDeep(cachedData, { ...nextSnapshot, undoRecords });
 }
 
 /** Moves the effect of `entry` into the cache before the entry leaves the queue. */
