@@ -60,9 +60,8 @@ test('logging a harvest from its alert resolves it', async ({ page, backend, ope
   await openApp(user);
 
   await getButton(page, 'Log harvest').tap();
-  const sheet = page.getByRole('dialog');
-  await sheet.getByRole('textbox', { name: /Weight/ }).fill('4');
-  await sheet.getByRole('button', { name: /^(Log|Save) harvest/ }).tap();
+  await page.getByLabel('Weight', { exact: true }).fill('4');
+  await getButton(page, 'Save harvest').tap();
 
   await expect(getButton(page, /^Time to harvest/)).toBeHidden();
   await expect.poll(() => getOpenTypes(user)).toEqual([]);

@@ -6,6 +6,7 @@ import { getButton } from '../support/actions';
 import { createAlertedUser, DRY_SPELL, FROST_TONIGHT } from '../support/alertFixtures';
 import { captureFullLength, captureScreen, captureViewport } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { acknowledgeCelebrations } from '../support/gardenScenarios';
 
 async function openHistory(page) {
   await getButton(page, 'Alert history').tap();
@@ -96,6 +97,7 @@ test('history without data', async ({ page, backend, openApp, setOffline }) => {
 test('weather and teasers', async ({ page, backend, openApp }) => {
   const user = await backend.createUser();
   await createBed(user, { cropIds: ['basil'], plantedOn: '2027-05-05' });
+  await acknowledgeCelebrations(user);
   await openApp(user);
   await page.getByText(/Open-Meteo/).evaluate((element) => element.parentElement.scrollIntoView());
   await captureScreen(page, 'alerts/weather');

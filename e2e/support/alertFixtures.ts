@@ -1,4 +1,5 @@
 import { createBed, getSuccessBody } from '@plotling/backend/test/gardenFixtures';
+import { acknowledgeCelebrations } from './gardenScenarios';
 
 const MILD_MINIMA_C = [11, 12, 13, 12, 14, 15, 14, 13, 12, 12];
 const SHOWERS_MM = [0, 0, 0, 0, 8, 3, 0, 0, 4, 0];
@@ -30,5 +31,6 @@ export async function createAlertedUser(
   for (const { id, type } of getSuccessBody(await user.get('/alerts'))) {
     if (type === 'pest' && !keepsPests) await user.patch(`/alerts/${id}`, { state: 'dismissed' });
   }
+  await acknowledgeCelebrations(user);
   return { ...user, bed };
 }

@@ -21,11 +21,14 @@ function findCurrentSeason(pest: Pest, activeMonths: number[], today: LocalDate)
   };
 }
 
-/** Returns the active periods that include `today`. Pests with few hosts come first, as their warnings are the most specific. */
+/** Returns the active periods that include `today`. The newest comes first, then the pest with more hosts. */
 export function findPestSeasons(climate: Pick<Climate, 'zone' | 'lat'>, today: LocalDate): PestSeason[] {
   return PESTS.flatMap(
     (pest) => findCurrentSeason(pest, getPestActiveMonths(pest, climate), today) ?? [],
-  ).sort((first, second) => first.hostCropIds.size - second.hostCropIds.size);
+  ).sort(
+    (first, second) =>
+      second.startDate.localeCompare(first.startDate) || second.hostCropIds.size - first.hostCropIds.size,
+  );
 }
 
 export function findPestAlerts(plants: AlertPlant[], seasons: PestSeason[]): AlertCandidate[] {

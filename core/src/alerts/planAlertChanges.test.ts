@@ -107,6 +107,15 @@ describe('an open drought alert', () => {
     ]);
   });
 
+  it('gains a new plant', () => {
+    const alerts = createKnownAlerts(buildGarden({ dailyRainMm: NO_RAIN }));
+    const plants = [buildPlant(), buildPlant({ cropId: 'kale' })];
+
+    expect(planAlertChanges(buildGarden({ dailyRainMm: NO_RAIN, plants }), alerts)).toMatchObject([
+      { action: 'update', plants },
+    ]);
+  });
+
   it('outlasts rain that falls before its spell', () => {
     const garden = buildGarden({ dailyRainMm: [6, ...NO_RAIN] });
 

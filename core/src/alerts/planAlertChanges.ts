@@ -70,13 +70,15 @@ function reviseFrostAlert(
 }
 
 function reviseDroughtAlert(
-  { id }: KnownAlert,
-  { startDate }: AlertDetails<'drought'>,
+  { id, plantCount }: KnownAlert,
+  details: AlertDetails<'drought'>,
   { plants, weather, today }: GardenState,
 ): AlertChange | null {
   if (plants.length === 0) return { action: 'resolve', id, outcome: 'ended' };
-  if (!weather || !hasRained(weather.forecast, { startDate, endDate: today })) return null;
-  return { action: 'resolve', id, outcome: 'rained' };
+  if (weather && hasRained(weather.forecast, { startDate: details.startDate, endDate: today })) {
+    return { action: 'resolve', id, outcome: 'rained' };
+  }
+  return plants.length === plantCount ? null : { action: 'update', id, plants, details };
 }
 
 function reviseAlert(

@@ -35,9 +35,12 @@ export const alerts = pgTable(
   (table) => [
     uniqueIndex().on(table.userId, table.type, table.targetId, table.occurrence),
     index().on(table.userId, table.dueAt, table.id),
-    index()
-      .on(table.state, table.userId)
+    index('alerts_open_index')
+      .on(table.userId)
       .where(sql`state in ('pending', 'sent')`),
+    index('alerts_pending_index')
+      .on(table.userId)
+      .where(sql`state = 'pending'`),
   ],
 );
 

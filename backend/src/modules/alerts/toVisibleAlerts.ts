@@ -14,7 +14,7 @@ export function toAlert({ units }: Reader, row: AlertRow, now: Date): Alert {
     : alert;
 }
 
-/** After a downgrade, alerts of a locked type remain only in the history. */
+/** After a downgrade, open alerts of a locked type are hidden. */
 export function isAlertVisible({ tier }: Reader, openAlert: AlertRow, now: Date): boolean {
   return hasAlertType(tier, openAlert.type) && !isAlertExpired(openAlert, now);
 }

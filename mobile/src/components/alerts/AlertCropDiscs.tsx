@@ -11,6 +11,7 @@ import { Text } from '../ui/Text';
 
 const MAXIMUM_DISC_COUNT = 3;
 const DISC_SIZE = sizes.iconLarge + spacing.xs;
+const DISC_OVERLAP = spacing.sm;
 
 /** Decorative, since the alert's text names the crops. */
 export function AlertCropDiscs({ plants }: { plants: AlertPlant[] }): ReactElement {
@@ -19,10 +20,10 @@ export function AlertCropDiscs({ plants }: { plants: AlertPlant[] }): ReactEleme
   const cropIds = [...new Set(plants.map(({ cropId }) => cropId))].sort();
   const shownIds = cropIds.length > MAXIMUM_DISC_COUNT ? cropIds.slice(0, MAXIMUM_DISC_COUNT - 1) : cropIds;
   return (
-    <Row gap="xs" aria-hidden>
+    <Row gap="none" aria-hidden style={styles.row}>
       {shownIds.map((cropId) => (
         <View key={cropId} style={styles.disc}>
-          <CropIllustration cropId={cropId} size={DISC_SIZE - spacing.sm} />
+          <CropIllustration cropId={cropId} size={DISC_SIZE - spacing.md} />
         </View>
       ))}
       {shownIds.length < cropIds.length && (
@@ -37,7 +38,11 @@ export function AlertCropDiscs({ plants }: { plants: AlertPlant[] }): ReactEleme
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  row: { paddingLeft: DISC_OVERLAP },
   disc: {
+    marginLeft: -DISC_OVERLAP,
+    borderWidth: 1,
+    borderColor: colors.border,
     width: DISC_SIZE,
     height: DISC_SIZE,
     alignItems: 'center',

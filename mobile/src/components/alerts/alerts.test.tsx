@@ -60,14 +60,12 @@ describe('Today', () => {
     await renderScreen(<WeatherCard />);
     await screen.findByText('Getting your forecast');
 
-    api
-      .onGet('/today')
-      .reply(
-        200,
-        buildSnapshot({
-          forecast: { fetchedAt: '2027-05-11T15:00:00.000Z', pastDays: [], days: buildRainDays([0, 0, 0]) },
-        }),
-      );
+    api.onGet('/today').reply(
+      200,
+      buildSnapshot({
+        forecast: { fetchedAt: '2027-05-11T15:00:00.000Z', pastDays: [], days: buildRainDays([0, 0, 0]) },
+      }),
+    );
 
     expect(await screen.findByText('A dry week ahead')).toBeOnTheScreen();
   });

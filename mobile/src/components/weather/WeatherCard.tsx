@@ -10,6 +10,7 @@ import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
 import { ForecastStrip, STRIP_DAY_COUNT } from './ForecastStrip';
 import { MissingWeatherCard } from './MissingWeatherCard';
+import { WeatherCredit } from './WeatherCredit';
 
 function getDayKey(date: LocalDate, today: LocalDate): 'today' | 'tomorrow' | 'weekday' {
   if (date === today) return 'today';
@@ -37,9 +38,7 @@ export function WeatherCard(): ReactElement {
         </Text>
       </Column>
       <ForecastStrip days={days} />
-      <Text variant="caption" color="textMuted" align="center">
-        {t('weather.credit')}
-      </Text>
+      <WeatherCredit />
     </Card>
   );
 }

@@ -45,7 +45,7 @@ export const alerts = {
   history: {
     active: 'Active',
     earlier: 'Earlier',
-    locked: 'More warnings',
+    locked: 'With an upgrade',
     showEarlier: 'Show earlier alerts',
     emptyTitle: 'All quiet',
     emptyMessage: 'When your garden needs you, it shows here and on Today.',
@@ -122,12 +122,11 @@ export const alerts = {
     },
   },
   weather: {
-    title: 'This week',
     unavailable: 'Weather data unavailable',
     unavailableMessage: 'Check a local forecast before a cold night. We keep trying.',
     loading: 'Getting your forecast',
     loadingMessage: 'This takes a moment.',
-    credit: 'Weather data by Open-Meteo.com (CC BY 4.0)',
+    credit: 'Weather by Open-Meteo.com, CC BY 4.0',
     unknownValue: '–',
     dayLabel: '{{day}}: {{condition}}, high {{high}}, low {{low}}',
     conditions: {
@@ -146,7 +145,7 @@ export const alerts = {
       heat: { title: 'Hot {{when}}', message: 'Water early in the morning, and shade leafy greens.' },
       coldNights: {
         title: 'Chilly nights',
-        message: 'Wait for milder ones before planting out tender crops.',
+        message: 'Wait a little to plant out tender crops.',
       },
       soakingRain: { title: 'Good rain {{when}}', message: 'Let it do the watering for you that day.' },
       dry: { title: 'A dry week ahead', message: 'Water when the soil feels dry a knuckle deep.' },

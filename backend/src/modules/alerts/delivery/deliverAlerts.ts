@@ -88,15 +88,12 @@ async function sendPushes(
   const recipients = await lockRecipients(transaction, userIds);
   const alerts = await findDeliverableAlerts(transaction, userIds, dependencies.clock.getNow());
   const alertsByUserId = groupByKey(alerts, ({ userId }) => userId);
-  const finishedIds: string[] = [];
-  for (const recipient of recipients) {
-    const finishedAlerts = await sendRecipientPushes(
-      recipient,
-      alertsByUserId.get(recipient.id) ?? [],
-      dependencies,
-    );
-    finishedIds.push(...finishedAlerts.map(({ id }) => id));
-  }
+  const finishedAlerts = await Promise.all(
+    recipients.map((recipient) =>
+      sendRecipientPushes(recipient, alertsByUserId.get(recipient.id) ?? [], dependencies),
+    ),
+  );
+  const finishedIds = finishedAlerts.flat().map(({ id }) => id);
   await markAlertsSent(transaction, finishedIds);
 }
 

@@ -5,7 +5,6 @@ import { planAlertChanges, type AlertChange } from '@plotling/core/alerts/planAl
 import { getHemisphere } from '@plotling/core/climate/climate';
 import type { Database } from '../../../database/connection';
 import type { Dependencies } from '../../../dependencies';
-import { getZonedInstant } from '../../../time/timeZones';
 import {
   closeAlerts,
   deleteAlerts,
@@ -25,7 +24,7 @@ import {
 import { RunCache } from './runCache';
 
 /** A batch blocks its users' writes until it commits, which limits its size. */
-export const USERS_PER_EVALUATION_BATCH = 500;
+const USERS_PER_BATCH = 500;
 
 type GardenerChange = AlertChange & { gardener: Gardener };
 
@@ -67,7 +66,7 @@ async function planChanges(
 
 function toNewAlert(candidate: AlertCandidate, gardener: Gardener, cache: RunCache): NewAlert {
   const expiry = getExpiryTime(candidate.details, cache.getToday(gardener));
-  const expiresAt = expiry && getZonedInstant(expiry.date, expiry.hour, gardener.timeZone).toISOString();
+  const expiresAt = expiry && cache.getInstant(gardener, expiry);
   return { ...candidate, userId: gardener.id, expiresAt };
 }
 
@@ -98,7 +97,7 @@ export function evaluateAllAlerts({ database, clock }: Dependencies): Promise<vo
   const cache = new RunCache(clock.getNow());
   return forEachUserBatch((previousId) =>
     database.transaction(async (transaction) => {
-      const gardeners = await lockGardenersAfter(transaction, previousId, USERS_PER_EVALUATION_BATCH);
+      const gardeners = await lockGardenersAfter(transaction, previousId, USERS_PER_BATCH);
       await evaluateGardeners(transaction, gardeners, cache);
       return gardeners;
     }),

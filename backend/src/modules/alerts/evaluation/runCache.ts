@@ -1,8 +1,10 @@
+import type { LocalTime } from '@plotling/core/alerts/alertSchedule';
 import { findPestSeasons, type PestSeason } from '@plotling/core/alerts/pest';
 import type { Weather } from '@plotling/core/alerts/planAlertChanges';
 import { getHemisphere } from '@plotling/core/climate/climate';
-import type { LocalDate } from '@plotling/core/dates/localDate';
+import type { Instant, LocalDate } from '@plotling/core/dates/localDate';
 import type { Database } from '../../../database/connection';
+import { getZonedInstant } from '../../../time/timeZones';
 import { findForecasts } from '../../forecasts/forecastRepository';
 import { getZonedCalendar, toWeather, type ZonedCalendar } from '../../forecasts/toWeather';
 import type { Gardener } from './evaluationRepository';
@@ -21,6 +23,7 @@ function getWeatherKey({ forecastCellKey, timeZone }: Gardener): string {
 export class RunCache {
   private readonly calendars = new Map<string, ZonedCalendar>();
   private readonly pestSeasons = new Map<string, PestSeason[]>();
+  private readonly instants = new Map<string, Instant>();
   private readonly weather = new Map<string, Weather | null>();
 
   constructor(readonly now: Date) {}
@@ -31,6 +34,12 @@ export class RunCache {
 
   getToday(gardener: Gardener): LocalDate {
     return this.getCalendar(gardener).today;
+  }
+
+  getInstant({ timeZone }: Gardener, { date, hour }: LocalTime): Instant {
+    return getOrCreate(this.instants, `${date} ${hour} ${timeZone}`, () =>
+      getZonedInstant(date, hour, timeZone).toISOString(),
+    );
   }
 
   getPestSeasons(gardener: Gardener): PestSeason[] {

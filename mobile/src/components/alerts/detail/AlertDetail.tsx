@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Row } from '../../ui/Row';
+import { PermissionBanner } from '../PermissionBanner';
 import { useAlertAction } from '../useAlertAction';
 import { AlertGuidance } from './AlertGuidance';
 import { AlertPlantList } from './AlertPlantList';
@@ -61,6 +62,7 @@ export function AlertDetail({ alertId }: { alertId: string }): ReactElement {
   return (
     <Screen header={<StackHeader title={t(`types.${alert.type}.name`)} />} footer={footer} hasFooterPanel>
       <AlertSummary alert={alert} />
+      <PermissionBanner />
       <AlertGuidance alert={alert} />
       <AlertPlantList alert={alert} />
       <RelatedAlerts alert={alert} />

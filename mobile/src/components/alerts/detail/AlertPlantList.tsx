@@ -10,6 +10,8 @@ import { CropTile } from '../../illustrations/CropTile';
 import { Section } from '../../layout/Section';
 import { ListRow } from '../../ui/ListRow';
 
+const INITIAL_ROW_COUNT = 4;
+
 /** The alert's plants that are still in the garden. */
 export function AlertPlantList({ alert }: { alert: Alert }): ReactElement | null {
   const { t } = useTranslation('alerts');
@@ -25,7 +27,7 @@ export function AlertPlantList({ alert }: { alert: Alert }): ReactElement | null
     <Section title={t('detail.plants', { count: plants.length })}>
       <PagedListCard
         items={plants}
-        initialCount={4}
+        initialCount={INITIAL_ROW_COUNT}
         renderItem={({ id, cropId, variety, bedName }) => (
           <ListRow
             key={id}

@@ -15,6 +15,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { ForecastStrip } from '../../weather/ForecastStrip';
+import { WeatherCredit } from '../../weather/WeatherCredit';
 
 const WEEKLY_SOAK_COUNT = 2;
 
@@ -41,6 +42,7 @@ export function DroughtDetails({
           </Text>
         </Row>
         <ForecastStrip days={details.days} />
+        <WeatherCredit />
       </Card>
       {beds.length > 0 && (
         <Section title={t('drought.volumes')}>

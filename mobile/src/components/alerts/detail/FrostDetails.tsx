@@ -13,6 +13,7 @@ import { Card } from '../../ui/Card';
 import { ListCard } from '../../ui/ListCard';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { WeatherCredit } from '../../weather/WeatherCredit';
 
 /** Unlike `convertTemperature`, this does not round, which would draw the curve as steps. */
 function toChartDegrees(temperatureC: number, units: UnitSystem): number {
@@ -46,6 +47,7 @@ export function FrostDetails({ details }: { details: AlertDetails<'frost'> }): R
           threshold={{ y: toChartDegrees(FROST_THRESHOLD_C, units), label: t('frost.threshold') }}
           initialX={temperaturesC.indexOf(minC)}
         />
+        <WeatherCredit />
       </Card>
       <Section title={t('detail.howTo')}>
         <ListCard>

@@ -6,6 +6,8 @@ import { Section } from '../../layout/Section';
 import { AlertRow } from '../AlertRow';
 import { useOpenAlerts } from '../useOpenAlerts';
 
+const INITIAL_ROW_COUNT = 4;
+
 /** The other open alerts of the same type, which a shared push or row also stands for. */
 export function RelatedAlerts({ alert }: { alert: Alert }): ReactElement | null {
   const { t } = useTranslation('alerts');
@@ -15,7 +17,7 @@ export function RelatedAlerts({ alert }: { alert: Alert }): ReactElement | null 
     <Section title={t('detail.related')}>
       <PagedListCard
         items={relatedAlerts}
-        initialCount={4}
+        initialCount={INITIAL_ROW_COUNT}
         renderItem={(relatedAlert) => <AlertRow key={relatedAlert.id} alerts={[relatedAlert]} />}
       />
     </Section>
