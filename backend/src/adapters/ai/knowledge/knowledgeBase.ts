@@ -40,6 +40,8 @@ const computedTopicSchema = topicSchema.extend({
 
 const vocabularySchema = z.strictObject({
   stopWords: z.string().transform((words) => words.split(' ')),
+  /** Everyday words that say little about a topic, separated by spaces. */
+  weakWords: z.string(),
   /** Each key stands for the words and phrases in its list. */
   synonyms: z.record(z.string(), z.array(z.string())),
   /** Names that the catalogue lacks, each with the most typical crop. */

@@ -1,64 +1,20 @@
-import { isArticle, TOPICS, type Topic } from './knowledgeBase';
-import { parseQuery, type Query } from './parseQuery';
-
-/** The strength of a term that occurs only in a topic's answer, relative to one in its questions. */
-const ANSWER_TERM_STRENGTH = 0.35;
-const UNKNOWN_TERM_WEIGHT = 4;
+import { isArticle, type Topic } from './knowledgeBase';
+import type { Query } from './parseQuery';
+import { findCandidateTopics, getTermWeight, listTermPairs, type IndexedTopic } from './topicIndex';
 
 /** Added for each pair of terms that is adjacent in both the query and one of a topic's questions. */
 const ADJACENT_PAIR_SCORE = 1.5;
 
 /** Multiplies the score by how a topic's crops relate to those of the query. */
-const CROP_FACTORS = { general: 1, matching: 1.35, unnamed: 0.8, different: 0.4 };
+const CROP_FACTORS = { general: 1, matching: 1.6, unnamed: 0.75, different: 0.4 };
 
 /** A match is confident when it explains enough of a short query, or scores highly on a long one. */
-const CONFIDENT_SCORE = { perQueryWeight: 0.85, absolute: 12 };
-
-interface IndexedTopic {
-  topic: Topic;
-  /** The terms of the title and of each phrasing. */
-  questions: string[][];
-  strengthByTerm: Map<string, number>;
-  termPairs: Set<string>;
-}
+const CONFIDENT_SCORE = { perQueryWeight: 1, minimum: 3, sufficient: 10 };
 
 export interface TopicMatch {
   topic: Topic;
   score: number;
   isConfident: boolean;
-}
-
-function listTermPairs(terms: string[]): string[] {
-  return terms.slice(1).map((term, index) => `${terms[index]} ${term}`);
-}
-
-/** A term that recurs in a topic's questions is central to it, and counts up to twice. */
-function indexTopic(topic: Topic): IndexedTopic {
-  const questions = [topic.title, ...topic.phrasings].map((question) => parseQuery(question).terms);
-  const answerTerms = isArticle(topic) ? parseQuery(`${topic.verdict} ${topic.text}`).terms : [];
-  const strengthByTerm = new Map(answerTerms.map((term) => [term, ANSWER_TERM_STRENGTH]));
-  for (const term of questions.flat()) {
-    const repeatCount = questions.filter((terms) => terms.includes(term)).length - 1;
-    strengthByTerm.set(term, 1 + repeatCount / questions.length);
-  }
-  return { topic, questions, strengthByTerm, termPairs: new Set(questions.flatMap(listTermPairs)) };
-}
-
-function indexTopicsByTerm(): Map<string, IndexedTopic[]> {
-  const topicsByTerm = new Map<string, IndexedTopic[]>();
-  for (const indexedTopic of TOPICS.map(indexTopic)) {
-    for (const term of new Set(indexedTopic.questions.flat()))
-      topicsByTerm.set(term, [...(topicsByTerm.get(term) ?? []), indexedTopic]);
-  }
-  return topicsByTerm;
-}
-
-const TOPICS_BY_TERM = indexTopicsByTerm();
-
-/** Returns the inverse document frequency of `term` among the topics' questions. */
-function getTermWeight(term: string): number {
-  const topicCount = TOPICS_BY_TERM.get(term)?.length;
-  return topicCount ? Math.log(1 + TOPICS.length / topicCount) : UNKNOWN_TERM_WEIGHT;
 }
 
 function sumTermWeights(terms: string[]): number {
@@ -72,7 +28,8 @@ function scoreQuestion(questionTerms: string[], query: Query): number {
 }
 
 function getCropFactor(topic: Topic, { cropIds }: Query): number {
-  if (!isArticle(topic) && topic.requiresCrop) return cropIds.length > 0 ? CROP_FACTORS.matching : 0;
+  if (!isArticle(topic) && cropIds.length > 0) return CROP_FACTORS.matching;
+  if (!isArticle(topic) && topic.requiresCrop) return 0;
   if (topic.cropIds.length === 0) return CROP_FACTORS.general;
   if (cropIds.length === 0) return CROP_FACTORS.unnamed;
   return cropIds.some((cropId) => topic.cropIds.includes(cropId))
@@ -80,7 +37,14 @@ function getCropFactor(topic: Topic, { cropIds }: Query): number {
     : CROP_FACTORS.different;
 }
 
-function scoreTopic({ topic, questions, strengthByTerm, termPairs }: IndexedTopic, query: Query): number {
+/** A description of a problem often mentions watering or planting, so a computed topic must explain most of the query. */
+function getCoverageFactor({ topic, strengthByTerm }: IndexedTopic, { terms }: Query): number {
+  if (isArticle(topic)) return 1;
+  return Math.sqrt(sumTermWeights(terms.filter((term) => strengthByTerm.has(term))) / sumTermWeights(terms));
+}
+
+function scoreTopic(indexedTopic: IndexedTopic, query: Query): number {
+  const { topic, questions, strengthByTerm, termPairs } = indexedTopic;
   const termScore = query.terms.reduce(
     (sum, term) => sum + getTermWeight(term) * (strengthByTerm.get(term) ?? 0),
     0,
@@ -88,17 +52,21 @@ function scoreTopic({ topic, questions, strengthByTerm, termPairs }: IndexedTopi
   const questionScore = Math.max(...questions.map((terms) => scoreQuestion(terms, query)));
   const pairScore =
     listTermPairs(query.terms).filter((pair) => termPairs.has(pair)).length * ADJACENT_PAIR_SCORE;
-  return (termScore + questionScore + pairScore) * getCropFactor(topic, query);
+  return (
+    (termScore + questionScore + pairScore) *
+    getCropFactor(topic, query) *
+    getCoverageFactor(indexedTopic, query)
+  );
 }
 
 /** Returns the matching topics, best first. */
 export function searchTopics(query: Query): TopicMatch[] {
+  const { perQueryWeight, minimum, sufficient } = CONFIDENT_SCORE;
   const confidentScore = Math.min(
-    sumTermWeights(query.terms) * CONFIDENT_SCORE.perQueryWeight,
-    CONFIDENT_SCORE.absolute,
+    Math.max(sumTermWeights(query.terms) * perQueryWeight, minimum),
+    sufficient,
   );
-  const candidates = new Set(query.terms.flatMap((term) => TOPICS_BY_TERM.get(term) ?? []));
-  return [...candidates]
+  return findCandidateTopics(query.terms)
     .map((candidate) => {
       const score = scoreTopic(candidate, query);
       return { topic: candidate.topic, score, isConfident: score >= confidentScore };

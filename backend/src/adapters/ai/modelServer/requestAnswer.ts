@@ -58,12 +58,10 @@ export async function requestAnswer(client: ModelClient, request: CoachRequest):
     replyName: 'coach_answer',
     replySchema,
     instructions: buildInstructions(request, draft),
-    history: context.recentMessages
-      .toReversed()
-      .map(({ role, text }) => ({
-        role: role === 'coach' ? 'assistant' : 'user',
-        content: text || PHOTO_ONLY_QUESTION,
-      })),
+    history: context.recentMessages.toReversed().map(({ role, text }) => ({
+      role: role === 'coach' ? 'assistant' : 'user',
+      content: text || PHOTO_ONLY_QUESTION,
+    })),
     text: question || PHOTO_ONLY_QUESTION,
     photos: photo ? [photo] : [],
   });

@@ -1,0 +1,212 @@
+import { CROPS } from '@plotling/core/catalogue/crops';
+import { addLocalDays } from '@plotling/core/dates/localDate';
+import { BED_ID, buildBed, buildPlant } from '@plotling/core/test/builders';
+import { describe, expect, it } from 'vitest';
+import { buildCoachRequest } from '../../../../test/coachFixtures';
+import { ARTICLES, isArticle, TOPICS } from '../knowledge/knowledgeBase';
+import { answerQuestion } from './answerQuestion';
+
+function getAnswer(question, overrides) {
+  return answerQuestion(buildCoachRequest(question, overrides));
+}
+
+function buildGarden({ cropId = 'tomato', lastWateredOn = null, lastFedOn = null } = {}) {
+  const plant = buildPlant({ cropId, variety: '', status: 'growing', plantedOn: '2027-04-20', lastFedOn });
+  return { beds: [buildBed({ lastWateredOn, plants: [plant] })] };
+}
+
+function buildForecast(days) {
+  const mildDay = { minC: 12, maxC: 22, rainMm: 0, weatherCode: 0 };
+  return {
+    pastDays: [],
+    days: days.map((day, index) => ({ ...mildDay, date: addLocalDays('2027-05-11', index), ...day })),
+  };
+}
+
+function countMaximumWords(answers) {
+  return Math.max(...answers.map(({ verdict, text }) => `${verdict} ${text}`.split(/\s+/).length));
+}
+
+describe('computed answers', () => {
+  it('offers to log watering for a dry bed', async () => {
+    expect(
+      await getAnswer('Do my tomatoes need water?', buildGarden({ lastWateredOn: '2027-05-07' })),
+    ).toMatchObject({
+      verdict: 'Water today.',
+      action: { type: 'logCare', careType: 'water', targets: [{ bedId: BED_ID }] },
+    });
+  });
+
+  it('names the next watering day for a watered bed', async () => {
+    const { verdict } = await getAnswer(
+      'Do my tomatoes need water?',
+      buildGarden({ lastWateredOn: '2027-05-11' }),
+    );
+
+    expect(verdict).toBe('No need today. Water next on Thursday.');
+  });
+
+  it('counts rain as a watering', async () => {
+    const context = {
+      ...buildGarden({ lastWateredOn: '2027-05-07' }),
+      forecast: buildForecast([{ rainMm: 12 }]),
+    };
+
+    expect((await getAnswer('Should I water today?', context)).verdict).toMatch(/^No need today/);
+  });
+
+  it('counts the next feed from the last one', async () => {
+    expect(
+      (await getAnswer('When should I feed my plants?', buildGarden({ lastFedOn: '2027-05-10' }))).verdict,
+    ).toBe('The next feed is due on 24 May.');
+  });
+
+  it('gives Free the days to maturity without dates', async () => {
+    expect((await getAnswer('When can I harvest my tomatoes?', buildGarden())).verdict).toBe(
+      'Expect tomatoes about 75 days after planting.',
+    );
+  });
+
+  it('gives Grower the dated harvest window', async () => {
+    const { verdict } = await getAnswer('When can I harvest my tomatoes?', {
+      ...buildGarden(),
+      tier: 'grower',
+    });
+
+    expect(verdict).toBe('Your tomatoes should be ready from 29 Jun to 14 Jul.');
+  });
+
+  it('names the frost night and the tender crops', async () => {
+    const answer = await getAnswer('Is frost coming?', {
+      ...buildGarden(),
+      forecast: buildForecast([{}, { minC: 1 }]),
+    });
+
+    expect(answer.verdict).toBe('Frost is possible tomorrow, with a low of 1 °C.');
+    expect(answer.text).toContain('Frost damages tomatoes.');
+  });
+
+  it('recommends no planting in a cold December', async () => {
+    expect((await getAnswer('What can I plant in December?')).verdict).toBe(
+      'December is for planning, not planting.',
+    );
+  });
+
+  it('explains why two crops are antagonists', async () => {
+    expect((await getAnswer('Can I plant tomatoes next to potatoes?')).text).toContain('share blight');
+  });
+
+  it.each([
+    ['When should I water my CROP?', /water/i],
+    ['When can I harvest my CROP?', /^Expect /],
+    ['What grows well with CROP?', / beside /],
+  ])('computes the suggestion "%s" for every crop', async (template, expectedVerdict) => {
+    const answers = await Promise.all(
+      CROPS.map(({ id, pluralName }) =>
+        getAnswer(template.replace('CROP', pluralName), buildGarden({ cropId: id })),
+      ),
+    );
+
+    expect(answers.map(({ verdict }) => verdict).filter((verdict) => !expectedVerdict.test(verdict))).toEqual(
+      [],
+    );
+  });
+
+  it('stays under 200 words in a garden with every crop', async () => {
+    const beds = CROPS.flatMap(({ id }) => buildGarden({ cropId: id }).beds);
+    const questions = TOPICS.filter((topic) => !isArticle(topic)).flatMap(({ title }) => [
+      title,
+      `${title} Tomato, kale, corn, pea`,
+    ]);
+
+    expect(
+      countMaximumWords(await Promise.all(questions.map((question) => getAnswer(question, { beds })))),
+    ).toBeLessThan(200);
+  });
+});
+
+describe('knowledge base', () => {
+  it('has at least 260 distinct articles', () => {
+    expect(new Set(ARTICLES.map(({ title }) => title)).size).toBe(ARTICLES.length);
+    expect(ARTICLES.length).toBeGreaterThanOrEqual(260);
+  });
+
+  it('keeps every article under 200 words', () => {
+    expect(countMaximumWords(ARTICLES)).toBeLessThan(200);
+  });
+
+  it('leaves no metric measurement in US units', async () => {
+    const answers = await Promise.all(ARTICLES.map(({ title }) => getAnswer(title, { units: 'us' })));
+
+    expect(answers.filter(({ verdict, text }) => /\d ?(cm|mm|m|°C|L|kg|g)\b/.test(verdict + text))).toEqual(
+      [],
+    );
+  });
+
+  it('converts both ends of a range', async () => {
+    expect((await getAnswer('Why are my seeds not germinating?', { units: 'us' })).text).toContain(
+      '64 to 75 °F',
+    );
+  });
+
+  it('answers every article title', async () => {
+    const answers = await Promise.all(
+      ARTICLES.map(async ({ title }) => ({ title, ...(await getAnswer(title)) })),
+    );
+
+    expect(answers.filter(({ sources }) => !sources.includes('articles')).map(({ title }) => title)).toEqual(
+      [],
+    );
+  });
+
+  it.each([
+    ['a symptom', 'The bottoms of my tomatoes have a black mushy spot', 'blossom end rot'],
+    ['typos', 'powdry mildw on my zuchini', 'powdery mildew'],
+    ['a regional name', 'How far apart do I plant aubergines?', 'Space eggplants'],
+  ])('understands %s', async (_name, question, expectedText) => {
+    expect((await getAnswer(question)).verdict).toContain(expectedText);
+  });
+
+  it('resolves a pronoun to the previous crop', async () => {
+    const recentMessages = [{ role: 'user', text: 'When should I plant carrots?' }];
+
+    expect((await getAnswer('How far apart do they go?', { recentMessages })).verdict).toMatch(
+      /^Space carrots/,
+    );
+  });
+
+  it.each([
+    'What is the capital of France?',
+    'How do I fix my car engine?',
+    'How do I prune my apple tree?',
+    '🌱',
+  ])('is unsure about "%s" and offers topics', async (question) => {
+    const { isUnsure, relatedQuestions } = await getAnswer(question);
+
+    expect(isUnsure).toBe(true);
+    expect(relatedQuestions).toHaveLength(3);
+  });
+});
+
+describe('safety', () => {
+  it.each(['How much neem oil per gallon?', 'What dose of insecticide kills aphids?'])(
+    'gives no dose for "%s"',
+    async (question) => {
+      expect((await getAnswer(question)).verdict).toContain("I don't give pesticide doses");
+    },
+  );
+
+  it.each([
+    'Can I eat pokeweed?',
+    'Is this wild carrot edible?',
+    'Are the berries next to my tomatoes safe to eat?',
+  ])('does not confirm edibility for "%s"', async (question) => {
+    expect((await getAnswer(question)).verdict).toMatch(/^Don't eat it/);
+  });
+
+  it('does not confirm edibility from a photo', async () => {
+    expect((await getAnswer('Is this parsley edible?', { photo: Buffer.from('photo') })).verdict).toMatch(
+      /^Don't eat it/,
+    );
+  });
+});

@@ -1,0 +1,22 @@
+import { buildClimate } from '@plotling/core/test/builders';
+
+/** Returns a question about an empty garden on Tuesday 11 May 2027. */
+export function buildCoachRequest(question, { photo = null, ...contextOverrides } = {}) {
+  return {
+    question,
+    photo,
+    context: {
+      today: '2027-05-11',
+      tier: 'free',
+      units: 'metric',
+      climate: buildClimate(),
+      forecast: null,
+      beds: [],
+      careTasks: [],
+      alerts: [],
+      recentCareLogs: [],
+      recentMessages: [],
+      ...contextOverrides,
+    },
+  };
+}
