@@ -2,7 +2,6 @@ import { SOW_KINDS } from '@plotling/core/catalogue/cropSchema';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme/spacing';
 import { SowKindLabel } from '../crops/SowKindLabel';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';

@@ -3,6 +3,9 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { api, renderScreen } from '../../../test/renderScreen';
 import { CalendarScreen } from './CalendarScreen';
 
+// The list and the sheets update on timers, which would otherwise fire outside act().
+jest.useFakeTimers();
+
 function searchCalendar(query) {
   fireEvent.press(screen.getByLabelText('Search crops'));
   fireEvent.changeText(screen.getByPlaceholderText('Search crops'), query);
