@@ -101,7 +101,9 @@ CREATE TABLE "coach_messages" (
 CREATE TABLE "coach_usages" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"used_question_count" integer NOT NULL,
-	"resets_at" timestamp(3) with time zone NOT NULL
+	"question_limit" integer,
+	"resets_at" timestamp(3) with time zone NOT NULL,
+	CONSTRAINT "coach_usages_within_limit" CHECK ("coach_usages"."used_question_count" <= "coach_usages"."question_limit")
 );
 --> statement-breakpoint
 CREATE TABLE "beds" (
