@@ -1,4 +1,26 @@
+import type { Dependencies } from '../../dependencies';
 import type { Job } from '../../jobs/job';
+import { runUserTransaction } from '../users/userTransaction';
+import { deleteUnreferencedRows, findUnreferencedFileOwners } from './mediaRepository';
 
-// SCAFFOLD
-export const MEDIA_JOBS: Job[] = [];
+const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Rows are committed as deleted only after their files are gone, so the next run completes an interrupted one. */
+export async function deleteUnreferencedMedia(dependencies: Dependencies): Promise<void> {
+  const createdBefore = new Date(dependencies.clock.getNow().getTime() - RETENTION_MS).toISOString();
+  for (const owner of await findUnreferencedFileOwners(dependencies.database, createdBefore)) {
+    await runUserTransaction(owner, dependencies, async ({ database }) => {
+      for (const file of await deleteUnreferencedRows(database, owner.id, createdBefore)) {
+        await dependencies.mediaStore.deleteImages(file);
+      }
+    });
+  }
+}
+
+export const MEDIA_JOBS: Job[] = [
+  {
+    name: 'deleteUnreferencedMedia',
+    schedule: '20 3 * * *',
+    runJob: (_payload, dependencies) => deleteUnreferencedMedia(dependencies),
+  },
+];

@@ -1,7 +1,8 @@
-import { and, eq } from 'drizzle-orm';
+import type { Instant } from '@plotling/core/dates/localDate';
+import { and, eq, lt, notExists, sql, type SQL } from 'drizzle-orm';
 import type { MediaFile } from '../../adapters/media/mediaStore';
 import type { Database } from '../../database/connection';
-import { mediaFiles } from '../../database/schema';
+import { coachMessages, mediaFiles, plantPhotos, spotAssessments } from '../../database/schema';
 
 export async function findMediaFile(
   database: Database,
@@ -22,4 +23,39 @@ export async function insertMediaFile(
 ): Promise<MediaFile | undefined> {
   const [storedFile] = await database.insert(mediaFiles).values(file).onConflictDoNothing().returning();
   return storedFile;
+}
+
+/** Every table that stores a media key must appear in this condition. */
+function getUnreferencedCondition(database: Database, createdBefore: Instant): SQL | undefined {
+  const isSpotPhoto = and(
+    eq(spotAssessments.userId, mediaFiles.userId),
+    sql`${spotAssessments.photoKeys} ? ${mediaFiles.key}::text`,
+  );
+  return and(
+    lt(mediaFiles.createdAt, createdBefore),
+    notExists(database.select().from(plantPhotos).where(eq(plantPhotos.key, mediaFiles.key))),
+    notExists(database.select().from(coachMessages).where(eq(coachMessages.photoKey, mediaFiles.key))),
+    notExists(database.select().from(spotAssessments).where(isSpotPhoto)),
+  );
+}
+
+export function findUnreferencedFileOwners(
+  database: Database,
+  createdBefore: Instant,
+): Promise<{ id: string }[]> {
+  return database
+    .selectDistinct({ id: mediaFiles.userId })
+    .from(mediaFiles)
+    .where(getUnreferencedCondition(database, createdBefore));
+}
+
+export function deleteUnreferencedRows(
+  database: Database,
+  userId: string,
+  createdBefore: Instant,
+): Promise<MediaFile[]> {
+  return database
+    .delete(mediaFiles)
+    .where(and(eq(mediaFiles.userId, userId), getUnreferencedCondition(database, createdBefore)))
+    .returning();
 }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { ImageSize } from '../../adapters/media/mediaStore';
+import type { ImageSize, MediaFile } from '../../adapters/media/mediaStore';
 import type { Dependencies } from '../../dependencies';
 import { requireRecord } from '../../http/apiError';
 import type { UserRow } from '../users/userRepository';
-import { runUserTransaction } from '../users/userTransaction';
+import { runUserTransaction, type UserTransaction } from '../users/userTransaction';
 import { findMediaFile, insertMediaFile } from './mediaRepository';
 import { normaliseImage } from './normaliseImage';
 
@@ -28,6 +28,13 @@ export async function storePhoto(
   return { key };
 }
 
+export async function requireOwnMediaFile(
+  { database, user }: Pick<UserTransaction, 'database' | 'user'>,
+  key: string,
+): Promise<MediaFile> {
+  return requireRecord(await findMediaFile(database, user.id, key), 'Photo', key);
+}
+
 /** Returns the JPEG of one of the user's own photos. */
 export async function readPhoto(
   user: UserRow,
@@ -35,5 +42,5 @@ export async function readPhoto(
   size: ImageSize,
   { database, mediaStore }: Dependencies,
 ): Promise<Buffer> {
-  return mediaStore.readImage(requireRecord(await findMediaFile(database, user.id, key), 'Photo', key), size);
+  return mediaStore.readImage(await requireOwnMediaFile({ database, user }, key), size);
 }

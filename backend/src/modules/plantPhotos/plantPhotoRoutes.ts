@@ -1,5 +1,19 @@
+import { plantPhotoInputSchema, plantPhotoSchema } from '@plotling/core/contracts/plantPhotos';
+import { idParamsSchema } from '@plotling/core/contracts/primitives';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/httpServer';
+import { createPlantPhoto, listPlantPhotos } from './plantPhotoService';
 
-// SCAFFOLD
-export function registerPlantPhotoRoutes(_app: HttpServer, _dependencies: Dependencies): void {}
+export function registerPlantPhotoRoutes(app: HttpServer, dependencies: Dependencies): void {
+  app.post(
+    '/ai/plant-photo',
+    { schema: { body: plantPhotoInputSchema, response: { 200: plantPhotoSchema } } },
+    (request) => createPlantPhoto(request.user, request.body, dependencies),
+  );
+
+  app.get(
+    '/plants/:id/photos',
+    { schema: { params: idParamsSchema, response: { 200: plantPhotoSchema.array() } } },
+    (request) => listPlantPhotos(request.user, request.params.id, dependencies),
+  );
+}
