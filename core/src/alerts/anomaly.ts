@@ -15,7 +15,7 @@ interface PhotoAnalysis {
  * Returns how far `score` lies below the mean of the previous 3 scores, or null when that is less
  * than 15 points or there are fewer scores. `earlierScores` is newest first.
  */
-export function findScoreDrop(score: number, earlierScores: readonly number[]): number | null {
+function findScoreDrop(score: number, earlierScores: readonly number[]): number | null {
   if (earlierScores.length < COMPARED_SCORE_COUNT) return null;
   const scoreSum = earlierScores.slice(0, COMPARED_SCORE_COUNT).reduce((sum, value) => sum + value);
   const scoreDrop = scoreSum / COMPARED_SCORE_COUNT - score;

@@ -8,7 +8,7 @@ const SOAKING_RAIN_MM = 5;
 const NO_GROWTH_MAXIMUM_C = 5;
 const COLD_NIGHT_C = 5;
 
-export interface WeatherAdvice {
+interface WeatherAdvice {
   topic: 'wintry' | 'heat' | 'coldNights' | 'soakingRain' | 'dry' | 'showers' | 'settled';
   /** The first day to which the advice applies. */
   date: LocalDate;

@@ -7,7 +7,7 @@ import { buildOpenMeteoLocation } from './weather/buildOpenMeteoLocation';
 import { getScriptedDay, getSeasonalDay, type DailyValues } from './weather/dailyWeather';
 
 /** Daily values start on the local day on which the scenario is set. */
-export type ForecastScenario = 'seasonal' | 'failing' | DailyValues;
+type ForecastScenario = 'seasonal' | 'failing' | DailyValues;
 
 export interface ForecastServer {
   url: string;

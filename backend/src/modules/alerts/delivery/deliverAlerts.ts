@@ -14,9 +14,10 @@ import { getZonedDate, getZonedHour, getZonedInstant } from '../../../time/timeZ
 import type { AlertRow } from '../alertRepository';
 import { forEachUserBatch } from '../forEachUserBatch';
 import {
+  claimRecipients,
   findDeliverableAlerts,
   findRecipientsAfter,
-  lockRecipients,
+  lockUserRows,
   markAlertsSent,
   storePushIds,
   type Recipient,
@@ -68,7 +69,7 @@ async function sendRecipientPushes(
 }
 
 async function assignPushIds(transaction: Database, userIds: string[], now: Date): Promise<void> {
-  await lockRecipients(transaction, userIds);
+  await lockUserRows(transaction, userIds);
   const alerts = (await findDeliverableAlerts(transaction, userIds, now)).filter(
     ({ pushId }) => pushId === null,
   );
@@ -85,7 +86,7 @@ async function sendPushes(
   userIds: string[],
   dependencies: Dependencies,
 ): Promise<void> {
-  const recipients = await lockRecipients(transaction, userIds);
+  const recipients = await claimRecipients(transaction, userIds);
   const alerts = await findDeliverableAlerts(transaction, userIds, dependencies.clock.getNow());
   const alertsByUserId = groupByKey(alerts, ({ userId }) => userId);
   const finishedAlerts = await Promise.all(
@@ -94,6 +95,7 @@ async function sendPushes(
     ),
   );
   const finishedIds = finishedAlerts.flat().map(({ id }) => id);
+  await lockUserRows(transaction, userIds);
   await markAlertsSent(transaction, finishedIds);
 }
 

@@ -135,6 +135,17 @@ describe('a failed delivery', () => {
   });
 });
 
+it("accepts a user's write while their push is being sent", async () => {
+  const user = await testApp.createGardener({ cropIds: ['tomato'], plantedOn: '2027-04-20' });
+  vi.spyOn(testApp.dependencies.pushSender, 'send').mockImplementationOnce(() =>
+    logCare(user, { bedId: user.bed.id, type: 'feed' }),
+  );
+
+  await testApp.runAlerts();
+
+  expect(await user.getHistory('fertiliser')).toMatchObject([{ state: 'resolved' }]);
+});
+
 it('shows a muted type on Today without a push', async () => {
   const user = await createFrostedGardener({ mutedAlertTypes: ['frost'] });
 

@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, isNotNull, isNull, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../../database/connection';
 import { alerts, users } from '../../../database/schema';
 import type { UserRow } from '../../users/userRepository';
@@ -29,14 +29,27 @@ export function findRecipientsAfter(
 }
 
 /** Locks in order of id, so concurrent runs cannot deadlock. */
-export function lockRecipients(database: Database, userIds: string[]): Promise<Recipient[]> {
+export async function lockUserRows(database: Database, userIds: string[]): Promise<void> {
+  await database
+    .select({ id: users.id })
+    .from(users)
+    .where(inArray(users.id, userIds))
+    .orderBy(asc(users.id))
+    .for('no key update');
+}
+
+/**
+ * Takes an advisory lock for each user, which excludes other deliveries but not the user's requests.
+ * Requests that waited for a row lock could use up the connections that the sender needs.
+ */
+export function claimRecipients(database: Database, userIds: string[]): Promise<Recipient[]> {
   const { id, tier, units, timeZone, mutedAlertTypes } = users;
+  const lock = sql`pg_advisory_xact_lock(hashtextextended('push:' || ${id}, 0))`;
   return database
-    .select({ id, tier, units, timeZone, mutedAlertTypes })
+    .select({ id, tier, units, timeZone, mutedAlertTypes, lock })
     .from(users)
     .where(and(inArray(id, userIds), isNull(users.deletedAt)))
-    .orderBy(asc(id))
-    .for('no key update');
+    .orderBy(asc(id));
 }
 
 export function findDeliverableAlerts(database: Database, userIds: string[], now: Date): Promise<AlertRow[]> {
@@ -57,6 +70,10 @@ export async function storePushIds(
     where alerts.id = assignment.id`);
 }
 
+/** Skips an alert that has closed or restarted since its push was sent. */
 export async function markAlertsSent(database: Database, alertIds: string[]): Promise<void> {
-  await database.update(alerts).set({ state: 'sent' }).where(inArray(alerts.id, alertIds));
+  await database
+    .update(alerts)
+    .set({ state: 'sent' })
+    .where(and(inArray(alerts.id, alertIds), isNull(alerts.outcome), isNotNull(alerts.pushId)));
 }

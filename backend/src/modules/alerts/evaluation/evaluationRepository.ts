@@ -15,7 +15,7 @@ export interface Gardener {
 }
 
 /** Both ids are inclusive. */
-export interface UserIdRange {
+interface UserIdRange {
   firstId: string;
   lastId: string;
 }
