@@ -1,3 +1,10 @@
+import type { Finding, RetakeReason } from '@plotling/core/contracts/plantPhotos';
+import { assessPlantHealth } from '@plotling/core/photos/assessPlantHealth';
+import { classifyImage, hasSubject } from '../vision/classifyImage';
+import { findQualityProblem } from '../vision/findQualityProblem';
+import { measureLeaves } from '../vision/measureLeaves';
+import { decodeCentreSquare } from '../vision/squareImage';
+
 export interface PlantPhotoRequest {
   /** A JPEG image. */
   photo: Buffer;
@@ -7,10 +14,27 @@ export interface PlantPhotoRequest {
 }
 
 export type PlantPhotoAnalysis =
-  | { isUsable: false; retakeReason: 'dark' | 'blurred' | 'unrelated' }
-  | { isUsable: true; score: number; findings: { code: string; confidence: number }[]; leafCover: number };
+  | { isUsable: false; retakeReason: RetakeReason }
+  | { isUsable: true; score: number; findings: Finding[]; leafCover: number };
 
-// SCAFFOLD
-export async function analysePlantPhoto(_request: PlantPhotoRequest): Promise<PlantPhotoAnalysis> {
-  throw new Error('analysePlantPhoto is not implemented');
+export async function analysePlantPhoto({
+  photo,
+  cropId,
+  earlierLeafCovers,
+}: PlantPhotoRequest): Promise<PlantPhotoAnalysis> {
+  const image = await decodeCentreSquare(photo);
+  const qualityProblem = findQualityProblem(image);
+  if (qualityProblem) return { isUsable: false, retakeReason: qualityProblem };
+
+  const classification = await classifyImage(image);
+  if (!hasSubject(classification, 'leaf')) return { isUsable: false, retakeReason: 'unrelated' };
+
+  const measurements = measureLeaves(image);
+  const health = assessPlantHealth({
+    ...measurements,
+    conditions: classification.conditions,
+    cropIds: [cropId],
+    earlierLeafCovers,
+  });
+  return { isUsable: true, ...health, leafCover: measurements.leafCover };
 }

@@ -1,5 +1,18 @@
+import { CROPS } from '@plotling/core/catalogue/crops';
 import type { Climate } from '@plotling/core/contracts/climate';
+import type { Finding, RetakeReason } from '@plotling/core/contracts/plantPhotos';
 import type { LocalDate } from '@plotling/core/dates/localDate';
+import { getCreatureGuide, rankCreatures } from '@plotling/core/photos/creatures';
+import { assessPlantHealth } from '@plotling/core/photos/assessPlantHealth';
+import { selectCropDiseases } from '@plotling/core/photos/diagnoseLeaf';
+import { getFindingGuide } from '@plotling/core/photos/findings';
+import { classifyImage, hasSubject } from '../vision/classifyImage';
+import { findQualityProblem } from '../vision/findQualityProblem';
+import { measureLeaves } from '../vision/measureLeaves';
+import { decodeCentreSquare, type SquareImage } from '../vision/squareImage';
+
+const CANDIDATE_COUNT = 3;
+const MINIMUM_ALTERNATIVE_CONFIDENCE = 0.02;
 
 export interface PhotoIdentificationRequest {
   /** A JPEG image sent to the coach. */
@@ -20,12 +33,51 @@ export interface PhotoCandidate {
   advice: string;
 }
 
-/** `candidates` holds the three likeliest, best first. A healthy leaf has none. */
+/** `candidates` holds up to three, best first. A healthy leaf has none. */
 export type PhotoIdentification =
-  | { isUsable: false; retakeReason: 'dark' | 'blurred' | 'unrelated' }
+  | { isUsable: false; retakeReason: RetakeReason }
   | { isUsable: true; subject: 'creature' | 'leaf'; candidates: PhotoCandidate[] };
 
-// SCAFFOLD
-export async function identifyPhoto(_request: PhotoIdentificationRequest): Promise<PhotoIdentification> {
-  throw new Error('identifyPhoto is not implemented');
+function listLeafCandidates(
+  image: SquareImage,
+  conditions: Finding[],
+  gardenCropIds: string[],
+): PhotoCandidate[] {
+  const cropIds = gardenCropIds.length > 0 ? gardenCropIds : CROPS.map(({ id }) => id);
+  const { findings } = assessPlantHealth({
+    ...measureLeaves(image),
+    conditions,
+    cropIds,
+    earlierLeafCovers: [],
+  });
+  if (findings.length === 0) return [];
+
+  const alternatives = selectCropDiseases(conditions, cropIds).filter(
+    ({ code, confidence }) =>
+      confidence >= MINIMUM_ALTERNATIVE_CONFIDENCE && !findings.some((finding) => finding.code === code),
+  );
+  return [...findings, ...alternatives]
+    .slice(0, CANDIDATE_COUNT)
+    .map(({ code, confidence }) => ({ id: code, confidence, isHelpful: false, ...getFindingGuide(code) }));
+}
+
+export async function identifyPhoto(request: PhotoIdentificationRequest): Promise<PhotoIdentification> {
+  const image = await decodeCentreSquare(request.photo);
+  const qualityProblem = findQualityProblem(image);
+  if (qualityProblem) return { isUsable: false, retakeReason: qualityProblem };
+
+  const classification = await classifyImage(image);
+  if (hasSubject(classification, 'leaf')) {
+    return {
+      isUsable: true,
+      subject: 'leaf',
+      candidates: listLeafCandidates(image, classification.conditions, request.cropIds),
+    };
+  }
+  if (!hasSubject(classification, 'creature')) return { isUsable: false, retakeReason: 'unrelated' };
+
+  const candidates = rankCreatures(classification.creatures, request)
+    .slice(0, CANDIDATE_COUNT)
+    .map(({ code, confidence }) => ({ id: code, confidence, ...getCreatureGuide(code) }));
+  return { isUsable: true, subject: 'creature', candidates };
 }

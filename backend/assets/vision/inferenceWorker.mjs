@@ -1,0 +1,15 @@
+// Runs the classifier off the event loop. It is plain JavaScript, so it needs no loader or bundling.
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { parentPort } from 'node:worker_threads';
+import { env, InferenceSession, Tensor } from 'onnxruntime-web';
+
+env.wasm.numThreads = 1;
+const session = await InferenceSession.create(
+  await readFile(join(import.meta.dirname, 'plant-classifier.onnx')),
+);
+
+parentPort.on('message', async ({ values, shape }) => {
+  const { subject, condition, creature } = await session.run({ image: new Tensor('float32', values, shape) });
+  parentPort.postMessage({ subject: subject.data, condition: condition.data, creature: creature.data });
+});

@@ -1,0 +1,29 @@
+import { isCropDormant } from '../care/plantCycle';
+import { getCrop } from '../catalogue/crops';
+import type { Hemisphere } from '../climate/climate';
+import type { PlantPhoto } from '../contracts/plantPhotos';
+import type { Plant } from '../contracts/plants';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
+
+const DAYS_UNTIL_FIRST_LEAVES = 14;
+const MINIMUM_GOOD_SCORE = 75;
+const MINIMUM_FAIR_SCORE = 55;
+
+export type HealthLevel = 'good' | 'fair' | 'poor';
+
+/** A plant is asked for a weekly photo only while it has leaves. */
+export function hasLeaves(
+  { status, cropId, plantedOn }: Plant,
+  today: LocalDate,
+  hemisphere: Hemisphere,
+): boolean {
+  if (status !== 'growing' || plantedOn === null || isCropDormant(cropId, today, hemisphere)) return false;
+  return (
+    getCrop(cropId).startsFrom === 'seedling' || countDaysBetween(plantedOn, today) >= DAYS_UNTIL_FIRST_LEAVES
+  );
+}
+
+export function getHealthLevel({ score, findings, anomaly }: PlantPhoto): HealthLevel {
+  if (anomaly || score < MINIMUM_FAIR_SCORE) return 'poor';
+  return score >= MINIMUM_GOOD_SCORE && findings.length === 0 ? 'good' : 'fair';
+}

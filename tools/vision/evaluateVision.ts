@@ -1,0 +1,102 @@
+// Measures the built-in photo analysis on labelled photos, and exits with 1 when it misses a target.
+import { readFile } from 'node:fs/promises';
+import { parseArgs } from 'node:util';
+import { classifyImage, hasSubject } from '@plotling/backend/adapters/ai/vision/classifyImage';
+import { findQualityProblem } from '@plotling/backend/adapters/ai/vision/findQualityProblem';
+import { decodeCentreSquare } from '@plotling/backend/adapters/ai/vision/squareImage';
+import { LIKELY_CONFIDENCE } from '@plotling/core/photos/findings';
+import { listLabelledPhotos, type LabelledPhoto } from './labelledPhotos';
+
+interface Outcome extends LabelledPhoto {
+  /** The position of the true label among the predictions, from 1. */
+  labelRank: number;
+  topConfidence: number;
+  /** False when the app would ask for a retake. */
+  isAccepted: boolean;
+}
+
+type Predicate = (outcome: Outcome) => boolean;
+
+const isTop1: Predicate = ({ labelRank }) => labelRank === 1;
+const isTop3: Predicate = ({ labelRank }) => labelRank <= 3;
+const isAccepted: Predicate = (outcome) => outcome.isAccepted;
+
+async function evaluatePhoto(photo: LabelledPhoto): Promise<Outcome> {
+  const image = await decodeCentreSquare(await readFile(photo.path));
+  const classification = await classifyImage(image);
+  const predictions = photo.subject === 'creature' ? classification.creatures : classification.conditions;
+  return {
+    ...photo,
+    labelRank: predictions.findIndex(({ code }) => code === photo.label) + 1,
+    topConfidence: predictions[0]?.confidence ?? 0,
+    isAccepted:
+      !findQualityProblem(image) &&
+      (hasSubject(classification, 'leaf') || hasSubject(classification, 'creature')),
+  };
+}
+
+function formatRate(outcomes: Outcome[], isCounted: Predicate): string {
+  const count = outcomes.filter(isCounted).length;
+  return outcomes.length === 0
+    ? 'no photos'
+    : `${((100 * count) / outcomes.length).toFixed(1)}% (${count}/${outcomes.length})`;
+}
+
+function reportTarget(
+  name: string,
+  outcomes: Outcome[],
+  isCounted: Predicate,
+  { minimumPercent = 0, maximumPercent = 100 },
+): void {
+  const percent = (100 * outcomes.filter(isCounted).length) / outcomes.length;
+  const isMet = percent >= minimumPercent && percent <= maximumPercent;
+  console.log(
+    `${name}: ${formatRate(outcomes, isCounted)}; target ${minimumPercent} to ${maximumPercent}% ${isMet ? 'met' : 'MISSED'}`,
+  );
+  if (!isMet) process.exitCode = 1;
+}
+
+function reportRecall(title: string, outcomes: Outcome[]): void {
+  console.log(`\n${title}`);
+  for (const label of [...new Set(outcomes.map((outcome) => outcome.label))].sort()) {
+    const classOutcomes = outcomes.filter((outcome) => outcome.label === label);
+    console.log(
+      `  ${label.padEnd(24)} top-1 ${formatRate(classOutcomes, isTop1).padEnd(18)} top-3 ${formatRate(classOutcomes, isTop3)}`,
+    );
+  }
+}
+
+function reportOutcomes(outcomes: Outcome[]): void {
+  const leaves = outcomes.filter(({ subject }) => subject === 'leaf');
+  const creatures = outcomes.filter(({ subject }) => subject === 'creature');
+  const unrelatedPhotos = outcomes.filter(({ subject }) => subject === 'other');
+  const plantDocLeaves = leaves.filter(({ dataset }) => dataset === 'plantdoc');
+  const confidentLeaves = plantDocLeaves.filter(({ topConfidence }) => topConfidence >= LIKELY_CONFIDENCE);
+
+  reportTarget('PlantDoc condition top-1', plantDocLeaves, isTop1, { minimumPercent: 75 });
+  reportTarget(`PlantDoc precision at confidence ${LIKELY_CONFIDENCE}`, confidentLeaves, isTop1, {
+    minimumPercent: 90,
+  });
+  reportTarget('Creature top-3', creatures, isTop3, { minimumPercent: 85 });
+  reportTarget('Unrelated photos accepted', unrelatedPhotos, isAccepted, { maximumPercent: 5 });
+  console.log(`Creature top-1: ${formatRate(creatures, isTop1)}`);
+  console.log(`Leaf photos accepted: ${formatRate(leaves, isAccepted)}`);
+  console.log(`Creature photos accepted: ${formatRate(creatures, isAccepted)}`);
+  reportRecall('Recall by leaf condition', leaves);
+  reportRecall('Recall by creature', creatures);
+}
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { holdout: { type: 'boolean' } },
+});
+const [photoDirectory] = positionals;
+if (!photoDirectory) {
+  console.error('Usage: npm run eval:vision -- DIRECTORY [--holdout]');
+  process.exit(2);
+}
+const outcomes = [];
+for (const photo of await listLabelledPhotos(photoDirectory, values.holdout ? 'holdout' : 'test')) {
+  outcomes.push(await evaluatePhoto(photo));
+}
+reportOutcomes(outcomes);
