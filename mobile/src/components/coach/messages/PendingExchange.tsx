@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { QuestionDraft } from '../../../api/coach';
+import { useServices } from '../../../hooks/useRuntime';
+import { Column } from '../../ui/Column';
+import { Row } from '../../ui/Row';
+import { Text } from '../../ui/Text';
+import { CoachBubble } from './CoachBubble';
+import { QuestionBubble } from './QuestionBubble';
+import { TypingDot } from './TypingDot';
+
+const DOT_INDEXES = [0, 1, 2];
+
+export function PendingExchange({ question: { text, photoId } }: { question: QuestionDraft }): ReactElement {
+  const { t } = useTranslation('coach');
+  const { photos } = useServices();
+  return (
+    <Column gap="md">
+      <QuestionBubble text={text.trim()} photoUri={photoId && photos.getPhotoUri(photoId)} />
+      <CoachBubble>
+        <Row aria-live="polite">
+          <Row gap="xs">
+            {DOT_INDEXES.map((index) => (
+              <TypingDot key={index} index={index} />
+            ))}
+          </Row>
+          <Text variant="label" color="textMuted">
+            {t('typing')}
+          </Text>
+        </Row>
+      </CoachBubble>
+    </Column>
+  );
+}
