@@ -102,8 +102,13 @@ test('progress with one point and a new rank', async ({ page, backend, openApp }
   await expect(page.getByTestId('celebration-banner')).toBeInViewport({ ratio: 1 });
   await captureViewport(page, 'progress/celebration');
 
-  await openTab(page, 'Progress');
   await expect(page.getByTestId('celebration-banner')).toBeHidden();
+  await page.getByRole('button', { name: /^This week/ }).tap();
+  await expect(page.getByText('Weekly mission')).toBeVisible();
+  await captureScreen(page, 'progress/weekly-mission');
+  await getButton(page, 'Close').tap();
+
+  await openTab(page, 'Progress');
   await captureScreen(page, 'progress/rank-up');
   await getButton(page, 'Keep growing').tap();
   await captureFullLength(page, 'progress/one-point-full');

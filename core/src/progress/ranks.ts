@@ -16,7 +16,7 @@ export function getRankNumber(xp: number): number {
   return Math.max(RANKS.filter((rank) => xp >= rank.minimumXp).length, 1);
 }
 
-export type Rank = (typeof RANKS)[number];
+type Rank = (typeof RANKS)[number];
 
 export function getRank(rankNumber: number): Rank {
   const rank = RANKS[rankNumber - 1];

@@ -16,7 +16,7 @@ interface BadgeRule {
   feature?: Feature;
 }
 
-export type BadgeDefinition = BadgeRule & Pick<Badge, 'tier' | 'target'>;
+type BadgeDefinition = BadgeRule & Pick<Badge, 'tier' | 'target'>;
 
 const COMMON_RULES: BadgeRule[] = [
   { id: 'sun-seeker', name: 'Sun seeker', rule: 'Find a spot for your garden.', metric: 'hasSpot' },
