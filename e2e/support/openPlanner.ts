@@ -1,5 +1,6 @@
 import { createBed } from '@plotling/backend/test/gardenFixtures';
 import { getButton, openTab } from './actions';
+import { acknowledgeCelebrations } from './gardenScenarios';
 import { getCell } from './plannerActions';
 
 /** From any tab. Without `bedName`, it opens the planner of a user who has no bed. */
@@ -18,6 +19,7 @@ export async function navigateToPlanner(page, bedName) {
 export async function openPlanner({ page, backend, openApp }, { bed: bedFields, ...userFields } = {}) {
   const user = await backend.createUser(userFields);
   const bed = bedFields && (await createBed(user, bedFields));
+  await acknowledgeCelebrations(user);
   await openApp(user);
   await navigateToPlanner(page, bed?.name);
   return { user, bed };

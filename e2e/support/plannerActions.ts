@@ -60,7 +60,7 @@ export function waitUntilSheetsClose(page) {
 }
 
 /** Finds the crop by search, which selects it and puts it first in the tray. */
-export async function selectCrop(page, cropName) {
+async function selectCrop(page, cropName) {
   await getButton(page, 'Find a crop').tap();
   await page.getByLabel('Search crops').fill(cropName);
   await page.getByRole('button', { name: new RegExp(`^${cropName}, \\d+ per square`) }).tap();

@@ -16,7 +16,7 @@ const SOIL_VOLUMES = {
 /** Not every seed germinates. */
 const SEEDS_PER_PLANT = 2;
 
-export interface CropPurchase {
+interface CropPurchase {
   crop: Crop;
   /** A count of `crop.startsFrom`. */
   quantity: number;

@@ -38,7 +38,7 @@ const PREFERRED_CROP_COUNT = 3;
 /** All crops of a plan can go into the bed within this many days of its start date. */
 const PLANTING_PERIOD_DAYS = 21;
 
-export interface StarterPlanRequest {
+interface StarterPlanRequest {
   cropOptions: CropOption[];
   today: LocalDate;
   hemisphere: Hemisphere;

@@ -22,6 +22,11 @@ jest.mock('react-native-reanimated', () => ({
   measure: () => ({ pageX: 0, pageY: 0 }),
 }));
 
+// The tray's list and the sheets render on timers, which must not fire in the middle of an assertion.
+jest.useFakeTimers();
+
+const SETTLING_TIME_MS = 500;
+
 /** A 4 x 4 bed gets cells of 100 points in this viewport, and cell (0,0) starts at (100, 16). */
 const VIEWPORT = { width: 600, height: 440 };
 
@@ -39,16 +44,21 @@ async function renderPlanner({ plants = [], otherBeds = [], ...snapshotFields } 
   return { ...result, ...callbacks };
 }
 
+function runPendingTimers() {
+  return act(() => jest.advanceTimersByTimeAsync(SETTLING_TIME_MS));
+}
+
 async function pressControl(label) {
   fireEvent.press(await screen.findByLabelText(label));
 }
 
 describe('dragging from the tray', () => {
-  function emitDragEvent(eventName, event) {
+  async function emitDragEvent(eventName, event) {
     const { handlerTag } = getByGestureTestId('drag-radish');
-    return act(async () =>
+    await act(async () =>
       DeviceEventEmitter.emit(eventName, { handlerTag, absoluteX: 0, absoluteY: 600, ...event }),
     );
+    await runPendingTimers();
   }
 
   const changeState = (oldState, state) => emitDragEvent('onGestureHandlerStateChange', { oldState, state });

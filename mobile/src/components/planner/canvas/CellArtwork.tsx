@@ -11,7 +11,7 @@ import { RELATION_MARKERS } from '../relationMarkers';
 import type { CellAppearance } from './describeCells';
 import { PlantCountLabel } from './PlantCountLabel';
 
-const POTENTIAL_ICON_RATIO = 0.26;
+const POTENTIAL_ICON_RATIO = 0.22;
 const POTENTIAL_TINT_OPACITY = 0.45;
 
 export interface CellArtworkProps extends CellAppearance {
@@ -44,13 +44,14 @@ export function CellArtwork(props: CellArtworkProps & { isPressed: boolean }): R
     <View aria-hidden style={styles.layer}>
       {tint && <View testID="cell-tint" style={[soilStyle, styles[tint]]} />}
       {potentialRelation && (
-        <View style={[soilStyle, styles[potentialRelation], styles.potential]}>
+        <>
+          <View style={[soilStyle, styles[potentialRelation], styles.potential]} />
           <Icon
             name={RELATION_MARKERS[potentialRelation].icon}
-            color="onArtwork"
+            color="cropDisc"
             size={cellSize * POTENTIAL_ICON_RATIO}
           />
-        </View>
+        </>
       )}
       {cropId && <CropDisc cropId={cropId} cellSize={cellSize} isFaded={isOutlined} />}
       {isOutlined && <View style={[styles.outline, { borderRadius }]} />}

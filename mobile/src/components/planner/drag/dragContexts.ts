@@ -44,7 +44,7 @@ export interface DragWorklets {
   endDrag: (isReleased: boolean) => void;
 }
 
-export type DragController = GestureValues & DragWorklets;
+type DragController = GestureValues & DragWorklets;
 
 export const DragControllerContext = createContext<DragController | null>(null);
 export const DragContext = createContext<Drag | null>(null);
