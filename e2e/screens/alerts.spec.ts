@@ -19,7 +19,7 @@ function raiseAnomalyAlert(backend, user) {
     plantId: user.bed.plants[0].id,
     localDate: '2027-05-11',
     score: 60,
-    findings: [],
+    findings: [{ code: 'early-blight', confidence: 0.85 }],
     anomaly: true,
   };
   return runUserTransaction(user, backend.dependencies, (transaction) =>

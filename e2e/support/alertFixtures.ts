@@ -9,7 +9,7 @@ export const FROST_TONIGHT = { dailyMinTemperatureC: [6, 1, 7, 9, 11, 12, 12, 13
 export const DRY_SPELL = { dailyRainMm: [0, 0, 0, 0, 0, 0, 0, 0, 0, 6] };
 
 /** Values that `forecast` omits are mild and showery. */
-export async function setForecast(backend, forecast = {}) {
+async function setForecast(backend, forecast = {}) {
   getSuccessBody(
     await backend.put('/dev/forecast', {
       dailyMinTemperatureC: MILD_MINIMA_C,

@@ -2,6 +2,7 @@ import { expect, it } from 'vitest';
 import { buildAlert, buildNight } from '../../test/alertBuilders';
 import { buildPlant } from '../../test/builders';
 import { describeAlert, formatCropNames } from './alertText';
+import { getAnomalyAlert } from './anomaly';
 import { getFrostDetails } from './frost';
 
 const plants = ['tomato', 'basil', 'pepper', 'cucumber', 'potato', 'tomato'].map((cropId) =>
@@ -24,4 +25,15 @@ it('says when a newer forecast has no frost', () => {
 
 it('shortens a long list of crops', () => {
   expect(formatCropNames(plants)).toBe('basil, cucumbers, peppers and 2 other crops');
+});
+
+it('names the most confident finding of a photo', () => {
+  const findings = [
+    { code: 'leaf-holes', confidence: 0.7 },
+    { code: 'early-blight', confidence: 0.9 },
+  ];
+
+  const alert = getAnomalyAlert(buildPlant(), { score: 55, findings, localDate: '2027-05-11' }, []);
+
+  expect(describeAlert(alert, 'metric').message).toContain('scored 55. Check for early blight.');
 });

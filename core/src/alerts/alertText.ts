@@ -3,6 +3,7 @@ import { getPest } from '../catalogue/pests';
 import type { Alert, AlertDetails, AlertPlant } from '../contracts/alerts';
 import { formatDate, formatMonth, formatWeekday } from '../dates/formatDate';
 import { getMonth } from '../dates/localDate';
+import { getFindingGuide } from '../photos/findings';
 import { formatList } from '../text/formatList';
 import { formatTemperature, type UnitSystem } from '../units/units';
 import { isFrostTemperature } from '../weather/thresholds';
@@ -79,11 +80,18 @@ function describeFertiliser(
   };
 }
 
-function describeAnomaly({ photoDate, score, scoreDrop }: AlertDetails<'anomaly'>, crops: string): AlertText {
-  const cause = scoreDrop === null ? ' and shows signs of trouble' : `, ${scoreDrop} points lower than usual`;
+function describeAnomaly(
+  { photoDate, score, scoreDrop, findingCode }: AlertDetails<'anomaly'>,
+  crops: string,
+): AlertText {
+  const drop = scoreDrop === null ? '' : `, ${scoreDrop} points lower than usual`;
+  const check =
+    findingCode === null
+      ? 'the leaves and the soil'
+      : `for ${getFindingGuide(findingCode).name.toLowerCase()}`;
   return {
     title: `Take a look at your ${crops}`,
-    message: `The ${formatDate(photoDate)} photo of your ${crops} scored ${score}${cause}. Check the leaves and the soil.`,
+    message: `The ${formatDate(photoDate)} photo of your ${crops} scored ${score}${drop}. Check ${check}.`,
   };
 }
 

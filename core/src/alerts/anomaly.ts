@@ -11,6 +11,15 @@ interface PhotoAnalysis {
   findings: readonly { confidence: number }[];
 }
 
+interface DatedPhotoAnalysis extends PhotoAnalysis {
+  findings: readonly { code: string; confidence: number }[];
+  localDate: LocalDate;
+}
+
+function isConfidentFinding({ confidence }: { confidence: number }): boolean {
+  return confidence >= MINIMUM_FINDING_CONFIDENCE;
+}
+
 /**
  * Returns how far `score` lies below the mean of the previous 3 scores, or null when that is less
  * than 15 points or there are fewer scores. `earlierScores` is newest first.
@@ -27,22 +36,28 @@ export function isGrowthAnomaly(
   { score, findings }: PhotoAnalysis,
   earlierScores: readonly number[],
 ): boolean {
-  return (
-    findScoreDrop(score, earlierScores) !== null ||
-    findings.some(({ confidence }) => confidence >= MINIMUM_FINDING_CONFIDENCE)
-  );
+  return findScoreDrop(score, earlierScores) !== null || findings.some(isConfidentFinding);
 }
 
 /** Returns the alert for a photo that `isGrowthAnomaly` flags. A plant has one for each ISO week. */
 export function getAnomalyAlert(
   plant: AlertPlant,
-  { score, localDate }: { score: number; localDate: LocalDate },
+  { score, findings, localDate }: DatedPhotoAnalysis,
   earlierScores: readonly number[],
 ): AlertCandidate {
+  const [finding] = findings
+    .filter(isConfidentFinding)
+    .sort((first, second) => second.confidence - first.confidence);
   return {
     targetId: plant.id,
     occurrence: getIsoWeekKey(localDate),
     plants: [plant],
-    details: { type: 'anomaly', photoDate: localDate, score, scoreDrop: findScoreDrop(score, earlierScores) },
+    details: {
+      type: 'anomaly',
+      photoDate: localDate,
+      score,
+      scoreDrop: findScoreDrop(score, earlierScores),
+      findingCode: finding?.code ?? null,
+    },
   };
 }

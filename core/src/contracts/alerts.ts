@@ -37,6 +37,8 @@ const alertDetailsSchema = z.discriminatedUnion('type', [
     score: z.int(),
     /** Null when only a finding raised the alert. */
     scoreDrop: z.int().nullable(),
+    /** The most confident finding. Null when only the score raised the alert. */
+    findingCode: z.string().nullable(),
   }),
 ]);
 

@@ -38,7 +38,7 @@ export function AlertCard({ alerts, onAction }: AlertCardProps): ReactElement {
       <Touchable accessibilityLabel={`${headline.title}. ${headline.message}`} onPress={openAlert}>
         <AlertHeadline type={type} {...headline} hasChevron />
       </Touchable>
-      <Row justify="space-between" wrap>
+      <Row gap="xs" justify="space-between" wrap>
         <AlertCropDiscs plants={alerts.flatMap(({ plants }) => plants)} />
         <Button {...action} tone={tone} isCompact />
       </Row>

@@ -42,4 +42,4 @@ export function AlertHeadline({
 }
 
 // The chevron reaches into the card's padding, so the title keeps one line on a narrow phone.
-const styles = StyleSheet.create({ chevron: { marginRight: -spacing.md } });
+const styles = StyleSheet.create({ chevron: { marginRight: -spacing.sm } });

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IllustratedTip } from '../../journey/IllustratedTip';
 import { ListCard } from '../../ui/ListCard';
+import { AnomalyDetails } from './AnomalyDetails';
 import { DroughtDetails } from './DroughtDetails';
 import { FrostDetails } from './FrostDetails';
 import { PestDetails } from './PestDetails';
@@ -50,19 +51,6 @@ export function AlertGuidance({ alert: { details, plants } }: { alert: Alert }):
         </ListCard>
       );
     case 'anomaly':
-      return (
-        <ListCard>
-          <IllustratedTip
-            illustration="technique-pest-check"
-            title={t('anomaly.inspect.title')}
-            text={t('anomaly.inspect.text')}
-          />
-          <IllustratedTip
-            illustration="weekly-photo"
-            title={t('anomaly.photo.title')}
-            text={t('anomaly.photo.text')}
-          />
-        </ListCard>
-      );
+      return <AnomalyDetails findingCode={details.findingCode} />;
   }
 }
