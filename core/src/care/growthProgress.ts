@@ -6,7 +6,7 @@ const MINIMUM_FRACTION_BY_STAGE = { growing: 0.25, ripening: 0.8, mature: 1 } as
 
 export type GrowthStage = 'planned' | 'seedling' | keyof typeof MINIMUM_FRACTION_BY_STAGE;
 
-export interface GrowthProgress {
+interface GrowthProgress {
   /** 1 on `plantedOn`, and 0 while the plant is planned. It stops at `endedOn`. */
   dayNumber: number;
   daysToMaturity: number;

@@ -4,7 +4,7 @@ import type { Plant } from '../contracts/plants';
 import type { LocalDate } from '../dates/localDate';
 import type { WateringReason } from './wateringSchedule';
 
-export type TodoStatus = 'overdue' | 'due' | 'upcoming' | 'done';
+type TodoStatus = 'overdue' | 'due' | 'upcoming' | 'done';
 
 interface TodoFields {
   /** Unique in the list, and stable across changes of `status`. */
@@ -50,7 +50,7 @@ export interface RoutineTodo extends TodoFields {
 
 export type Todo = CareTodo | ChoreTodo | PlantingTodo | RoutineTodo;
 
-export function getTodoStatus(dueOn: LocalDate, today: LocalDate): TodoStatus {
+function getTodoStatus(dueOn: LocalDate, today: LocalDate): TodoStatus {
   if (dueOn === today) return 'due';
   return dueOn < today ? 'overdue' : 'upcoming';
 }

@@ -22,7 +22,7 @@ interface WateringInput {
   today: LocalDate;
 }
 
-export interface WateringSchedule {
+interface WateringSchedule {
   /** A date before today means that watering is overdue. */
   dueOn: LocalDate;
   /** Null when the weather has no effect. */

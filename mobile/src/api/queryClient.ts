@@ -12,7 +12,7 @@ import { isTransientError } from './apiErrors';
 const CACHE_FORMAT_VERSION = '1';
 
 /** Android cannot read an AsyncStorage row above about 2 MB. */
-const MAXIMUM_CACHE_BYTES = 1_500_000;
+const MAXIMUM_CACHE_BYTES = 1_800_000;
 const STALE_TIME_MS = 30_000;
 
 /** The `meta` of a query that is kept on disk. Higher priorities are kept first when space runs out. */

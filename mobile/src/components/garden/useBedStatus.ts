@@ -14,7 +14,7 @@ import { useSnapshot } from '../../api/snapshot';
 import { useHemisphere } from '../../hooks/useHemisphere';
 import { useToday } from '../../hooks/useToday';
 
-export interface PlantStatus {
+interface PlantStatus {
   plant: Plant;
   condition: PlantCondition;
   need: PlantNeed | null;

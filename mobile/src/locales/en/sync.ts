@@ -1,7 +1,7 @@
 export const sync = {
   offline: "You're offline. Showing what's on this phone.",
-  offlinePending_one: "You're offline. 1 change will sync when you're back.",
-  offlinePending_other: "You're offline. {{count}} changes will sync when you're back.",
+  offlinePending_one: "You're offline. 1 change will sync later.",
+  offlinePending_other: "You're offline. {{count}} changes will sync later.",
   pending_one: '1 change is waiting to sync.',
   pending_other: '{{count}} changes are waiting to sync.',
   refreshFailed: "We couldn't refresh. This may be out of date.",

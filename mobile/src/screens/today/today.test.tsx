@@ -4,6 +4,9 @@ import { Profiler } from 'react';
 import { api, renderScreen } from '../../../test/renderScreen';
 import { TodayScreen } from './TodayScreen';
 
+// Sheets animate on timers.
+jest.useFakeTimers();
+
 const onRender = jest.fn();
 
 /** Returns the module with its component inside a Profiler. The id is the `title` prop, or else the component's name. */
@@ -37,9 +40,9 @@ jest.mock('../../components/weather/WeatherCard', () =>
   mockWithProfiler('../../components/weather/WeatherCard'),
 );
 
-function renderToday(careTasks = [buildCareTask()]) {
+function renderToday(careTasks = [buildCareTask()], forecast = null) {
   return renderScreen(<TodayScreen />, {
-    snapshot: buildSnapshot({ beds: [buildBed({ plants: [buildPlant()] })], careTasks }),
+    snapshot: buildSnapshot({ beds: [buildBed({ plants: [buildPlant()] })], careTasks, forecast }),
   });
 }
 
@@ -51,6 +54,17 @@ it('says "1 task" for exactly one task', async () => {
   await renderToday();
 
   expect(screen.getByText('1 task')).toBeOnTheScreen();
+});
+
+it.each([
+  [{ rainMm: 12 }, 'Thursday · 12 mm of rain due today'],
+  [{ maxC: 33 }, 'Hot today, up to 33 °C'],
+])('explains a watering task in weather %j', async (weather, expected) => {
+  const day = { date: '2027-05-11', minC: 10, maxC: 20, rainMm: 0, weatherCode: 0, ...weather };
+
+  await renderToday([buildCareTask()], { pastDays: [], days: [day] });
+
+  expect(screen.getByText(expected)).toBeOnTheScreen();
 });
 
 it('re-renders no unrelated card or row when a task is tapped', async () => {
