@@ -52,6 +52,13 @@ CREATE TABLE "sign_in_codes" (
 	"request_count" integer NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "social_identities" (
+	"provider_id" text NOT NULL,
+	"subject" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "social_identities_provider_id_subject_pk" PRIMARY KEY("provider_id","subject")
+);
+--> statement-breakpoint
 CREATE TABLE "care_logs" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -229,6 +236,25 @@ CREATE TABLE "user_badges" (
 	CONSTRAINT "user_badges_user_id_badge_id_pk" PRIMARY KEY("user_id","badge_id")
 );
 --> statement-breakpoint
+CREATE TABLE "tickets" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"reply" text,
+	"at" timestamp(3) with time zone NOT NULL,
+	"replied_at" timestamp(3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "tier_changes" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"agent_email" text NOT NULL,
+	"previous_tier" text NOT NULL,
+	"next_tier" text NOT NULL,
+	"at" timestamp(3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
@@ -275,6 +301,7 @@ CREATE TABLE "xp_entries" (
 ALTER TABLE "alerts" ADD CONSTRAINT "alerts_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_messages" ADD CONSTRAINT "push_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "social_identities" ADD CONSTRAINT "social_identities_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_bed_id_beds_id_fk" FOREIGN KEY ("bed_id") REFERENCES "public"."beds"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "care_logs" ADD CONSTRAINT "care_logs_plant_id_plants_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."plants"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -300,6 +327,8 @@ ALTER TABLE "frozen_days" ADD CONSTRAINT "frozen_days_user_id_users_id_fk" FOREI
 ALTER TABLE "mission_tallies" ADD CONSTRAINT "mission_tallies_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "progress_metrics" ADD CONSTRAINT "progress_metrics_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "user_badges" ADD CONSTRAINT "user_badges_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tickets" ADD CONSTRAINT "tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "tier_changes" ADD CONSTRAINT "tier_changes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "active_days" ADD CONSTRAINT "active_days_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "xp_entries" ADD CONSTRAINT "xp_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_user_id_type_target_id_occurrence_index" ON "alerts" USING btree ("user_id","type","target_id","occurrence");--> statement-breakpoint
@@ -311,6 +340,7 @@ CREATE INDEX "push_messages_expires_at_index" ON "push_messages" USING btree ("e
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_token_hash_index" ON "sessions" USING btree ("token_hash");--> statement-breakpoint
 CREATE INDEX "sessions_previous_token_hash_index" ON "sessions" USING btree ("previous_token_hash");--> statement-breakpoint
+CREATE INDEX "social_identities_user_id_index" ON "social_identities" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "care_logs_user_id_at_id_index" ON "care_logs" USING btree ("user_id","at","id");--> statement-breakpoint
 CREATE INDEX "care_logs_user_id_local_date_index" ON "care_logs" USING btree ("user_id","local_date");--> statement-breakpoint
 CREATE INDEX "care_logs_bed_id_at_id_index" ON "care_logs" USING btree ("bed_id","at","id");--> statement-breakpoint
@@ -337,4 +367,7 @@ CREATE UNIQUE INDEX "plant_photos_plant_id_iso_week_index" ON "plant_photos" USI
 CREATE INDEX "plant_photos_user_id_local_date_index" ON "plant_photos" USING btree ("user_id","local_date");--> statement-breakpoint
 CREATE INDEX "plant_photos_key_index" ON "plant_photos" USING btree ("key");--> statement-breakpoint
 CREATE INDEX "celebrations_user_id_sequence_number_index" ON "celebrations" USING btree ("user_id","sequence_number") WHERE acknowledged_at is null;--> statement-breakpoint
+CREATE INDEX "tickets_user_id_at_id_index" ON "tickets" USING btree ("user_id","at","id");--> statement-breakpoint
+CREATE INDEX "tickets_state_at_id_index" ON "tickets" USING btree ("state","at","id");--> statement-breakpoint
+CREATE INDEX "tier_changes_user_id_index" ON "tier_changes" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "xp_entries_user_id_revision_index" ON "xp_entries" USING btree ("user_id","revision");
