@@ -3,7 +3,7 @@ import { getCrop } from '../catalogue/crops';
 import type { Hemisphere } from '../climate/climate';
 import type { PlantPhoto } from '../contracts/plantPhotos';
 import type { Plant } from '../contracts/plants';
-import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import { countDaysBetween, getIsoWeekKey, getIsoWeekRange, type LocalDate } from '../dates/localDate';
 
 const DAYS_UNTIL_FIRST_LEAVES = 14;
 const MINIMUM_GOOD_SCORE = 75;
@@ -21,6 +21,18 @@ export function hasLeaves(
   return (
     getCrop(cropId).startsFrom === 'seedling' || countDaysBetween(plantedOn, today) >= DAYS_UNTIL_FIRST_LEAVES
   );
+}
+
+export function isSameIsoWeek(date: LocalDate, otherDate: LocalDate): boolean {
+  return getIsoWeekKey(date) === getIsoWeekKey(otherDate);
+}
+
+/** Returns the plants without a photo this week. Those with a recent photo come first, to keep their trend going. */
+export function listPlantsDueForPhoto(plants: Plant[], today: LocalDate): Plant[] {
+  const { startDate } = getIsoWeekRange(today);
+  return plants
+    .filter(({ lastPhotoOn }) => lastPhotoOn === null || lastPhotoOn < startDate)
+    .sort((first, second) => (second.lastPhotoOn ?? '').localeCompare(first.lastPhotoOn ?? ''));
 }
 
 export function getHealthLevel({ score, findings, anomaly }: PlantPhoto): HealthLevel {

@@ -1,0 +1,29 @@
+import { getCrop } from '@plotling/core/catalogue/crops';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePlant } from '../../../api/plants';
+import { sizes } from '../../../theme/spacing';
+import { joinDetails } from '../../care/recordText';
+import { CropTile } from '../../illustrations/CropTile';
+import { StackHeader } from '../../layout/StackHeader';
+import { Column } from '../../ui/Column';
+import { Text } from '../../ui/Text';
+
+export function WeeklyPhotoHeader({ plantId }: { plantId: string }): ReactElement {
+  const { t } = useTranslation('photos');
+  const { plant } = usePlant(plantId);
+  if (!plant) return <StackHeader title={t('title')} />;
+  return (
+    <StackHeader>
+      <Column fill>
+        <Text variant="heading" role="heading">
+          {t('title')}
+        </Text>
+        <Text variant="caption" color="textMuted" numberOfLines={1}>
+          {joinDetails(getCrop(plant.cropId).name, plant.variety)}
+        </Text>
+      </Column>
+      <CropTile cropId={plant.cropId} size={sizes.tile} tone="harvest" />
+    </StackHeader>
+  );
+}
