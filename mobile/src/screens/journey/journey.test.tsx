@@ -92,6 +92,6 @@ describe('step 6', () => {
 it('does not complete the journey in step 7 while an earlier step remains', async () => {
   const { getQueuedWrites } = await renderStep(7);
 
-  expect(await screen.findByText('Your badge is close')).toBeOnTheScreen();
+  expect(await screen.findByText('Earn your badge')).toBeOnTheScreen();
   expect(getQueuedWrites()).toEqual([]);
 });

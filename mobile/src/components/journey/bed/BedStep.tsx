@@ -1,5 +1,5 @@
 import { findJourneyBed } from '@plotling/core/journey/journeyBed';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useSnapshot } from '../../../api/snapshot';
 import { BedPlanner } from '../../planner/BedPlanner';
 import { StepHeader } from '../StepHeader';
@@ -9,9 +9,11 @@ export function BedStep(): ReactElement {
   const { completeStep } = useJourneyNavigation();
   const bed = useSnapshot(findJourneyBed);
   const spot = useSnapshot(({ journey }) => journey.spot);
+  // The planner keys its draft by `bedId`, so the value must not change when a new bed is saved.
+  const [initialBedId] = useState(bed?.id);
   return (
     <BedPlanner
-      bedId={bed?.id}
+      bedId={initialBedId}
       sunClass={spot?.sunClass}
       header={<StepHeader stepName="bed" />}
       onSaved={({ id }) => void completeStep('bed', { bedId: id })}

@@ -25,8 +25,9 @@ export function RecommendationRow({
   trailing,
 }: RecommendationRowProps): ReactElement {
   const { t } = useTranslation(['journey', 'crops']);
-  const { crop, outdoorWindow, hasEnoughSun } = recommendation;
-  const timing = describeWindow(outdoorWindow, useToday());
+  const today = useToday();
+  const { crop, outdoorWindow, indoorWindow, hasEnoughSun } = recommendation;
+  const timing = describeWindow(outdoorWindow, today);
   const facts = t(crop.lifecycle === 'perennial' ? 'crops.perennialFacts' : 'crops.facts', {
     difficulty: t(`crops:difficulty.${crop.difficulty}`),
     days: crop.daysToMaturity,
@@ -45,6 +46,9 @@ export function RecommendationRow({
           <Column fill gap="xs">
             <Column>
               <Text variant="bodyStrong">{crop.name}</Text>
+              {indoorWindow && indoorWindow.startDate <= today && (
+                <SowKindLabel kind={indoorWindow.kind} text={describeWindow(indoorWindow, today)} />
+              )}
               <SowKindLabel kind={outdoorWindow.kind} text={timing} />
               <Text variant="caption" color="textMuted">
                 {facts}

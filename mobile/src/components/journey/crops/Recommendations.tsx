@@ -1,6 +1,6 @@
 import type { Crop } from '@plotling/core/catalogue/cropSchema';
 import type { SunClass } from '@plotling/core/contracts/beds';
-import { formatDate, formatMonth } from '@plotling/core/dates/formatDate';
+import { formatMonth } from '@plotling/core/dates/formatDate';
 import { getMonth } from '@plotling/core/dates/localDate';
 import type { CropRecommendation } from '@plotling/core/journey/recommendCrops';
 import { useState, type ReactElement, type ReactNode } from 'react';
@@ -29,7 +29,7 @@ export function Recommendations({
   const { zone } = useClimate();
   const today = useToday();
   const [openCropId, setOpenCropId] = useState<string | null>(null);
-  const [firstPlantingDate] = recommendations.map(({ outdoorWindow }) => outdoorWindow.startDate).sort();
+  const [topRecommendation] = recommendations;
 
   return (
     <>
@@ -38,15 +38,17 @@ export function Recommendations({
         <Tag icon="location" tone="info" label={t('crops.zone', { zone })} />
         <Tag icon="sunny" tone="warning" label={t(`common:sunClasses.${sunClass}`)} />
       </Row>
-      {firstPlantingDate === undefined && (
+      {!topRecommendation && (
         <Banner tone="warning" icon="snow" title={t('crops.noCropsTitle')} message={t('crops.noCrops')} />
       )}
-      {firstPlantingDate !== undefined && firstPlantingDate > today && (
+      {topRecommendation && !topRecommendation.canPlantNow && (
         <Banner
           tone="info"
           icon="time"
           title={t('crops.outOfSeasonTitle')}
-          message={t('crops.outOfSeason', { date: formatDate(firstPlantingDate) })}
+          message={t('crops.outOfSeason', {
+            month: formatMonth(getMonth(topRecommendation.outdoorWindow.startDate)),
+          })}
         />
       )}
       <RecommendationSection

@@ -1,4 +1,5 @@
 import { getCropIds } from '@plotling/core/care/plantCycle';
+import { getCrop } from '@plotling/core/catalogue/crops';
 import type { Plant } from '@plotling/core/contracts/plants';
 import { getHarvestOutlook, listUpcomingHarvests } from '@plotling/core/journey/harvestOutlook';
 import { sortByPlantingDate } from '@plotling/core/journey/plantingSchedule';
@@ -37,6 +38,7 @@ export function HarvestStep(): ReactElement {
     ({ status }) => status === 'planned',
   );
   const [nextHarvest] = upcomingHarvests;
+  const [nextPlannedCrop] = getCropIds(plannedPlants).map(getCrop);
 
   function renderFooter(): ReactElement {
     if (hasHarvested) {
@@ -79,6 +81,14 @@ export function HarvestStep(): ReactElement {
         />
       ))}
       <UnplantedCropList title={t('harvest.notPlanted')} cropIds={getCropIds(plannedPlants)} />
+      {!nextHarvest && nextPlannedCrop && (
+        <Banner
+          tone="harvest"
+          icon="eye"
+          title={t('harvest.whenToPick', { crop: nextPlannedCrop.pluralName })}
+          message={nextPlannedCrop.guidance.ripeness}
+        />
+      )}
       {plants.length === 0 && <SuggestedCropList />}
       {nextHarvest && !hasPredictions && (
         <LockedTeaser

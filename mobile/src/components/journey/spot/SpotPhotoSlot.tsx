@@ -11,7 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { Touchable } from '../../ui/Touchable';
 
-const ASPECT_RATIO = 1.2;
+const ASPECT_RATIO = 1.35;
 
 interface SpotPhotoSlotProps {
   /** The time of day, as shown to the user. */
