@@ -21,7 +21,7 @@ export interface GardenContext {
   /** Newest first. */
   recentCareLogs: Pick<CareLog, 'bedId' | 'type' | 'localDate' | 'note'>[];
   /** Newest first. */
-  recentMessages: Pick<CoachMessage, 'role' | 'text' | 'at'>[];
+  recentMessages: CoachMessage[];
 }
 
 export interface CoachRequest {

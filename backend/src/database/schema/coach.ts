@@ -1,5 +1,6 @@
 import { COACH_ROLES, type AnswerDetails } from '@plotling/core/contracts/coach';
-import { index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { check, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { createOwnerColumn } from './users';
 
@@ -23,9 +24,15 @@ export const coachMessages = pgTable(
   ],
 );
 
-export const coachUsages = pgTable('coach_usages', {
-  userId: createOwnerColumn().primaryKey(),
-  usedQuestionCount: integer().notNull(),
-  /** Fixed by the first question of the day, so a later change of `timeZone` does not move it. */
-  resetsAt: instant().notNull(),
-});
+export const coachUsages = pgTable(
+  'coach_usages',
+  {
+    userId: createOwnerColumn().primaryKey(),
+    usedQuestionCount: integer().notNull(),
+    /** The tier's limit at the latest question. Null is unlimited. */
+    questionLimit: integer(),
+    /** Fixed by the first question of the day, so a later change of `timeZone` does not move it. */
+    resetsAt: instant().notNull(),
+  },
+  (table) => [check('coach_usages_within_limit', sql`${table.usedQuestionCount} <= ${table.questionLimit}`)],
+);

@@ -179,6 +179,14 @@ it('resolves a follow-up against the stored conversation', async () => {
   );
 });
 
+it('awards a badge for the first answer', async () => {
+  const user = await testApp.createUser();
+
+  await askQuestion(user);
+
+  expect((await user.get('/today')).body.celebrations).toMatchObject([{ badgeId: 'curious-mind' }]);
+});
+
 it('pages the history, newest first', async () => {
   const user = await testApp.createUser();
   for (const text of ['Slugs?', 'Aphids?']) await askQuestion(user, { text });

@@ -7,7 +7,8 @@ import {
 import { pageQuerySchema } from '@plotling/core/contracts/primitives';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/httpServer';
-import { askCoach, getCoachUsage, listCoachMessages } from './coachService';
+import { askCoach, listCoachMessages } from './coachService';
+import { getCoachUsage } from './questionUsage';
 
 export function registerCoachRoutes(app: HttpServer, dependencies: Dependencies): void {
   app.post(

@@ -1,109 +1,94 @@
 import { randomUUID } from 'node:crypto';
-import type {
-  CoachAnswer,
-  CoachExchange,
-  CoachMessage,
-  CoachQuestion,
-  CoachUsage,
-} from '@plotling/core/contracts/coach';
+import type { CoachAnswer, CoachExchange, CoachMessage, CoachQuestion } from '@plotling/core/contracts/coach';
 import type { PageQuery } from '@plotling/core/contracts/primitives';
-import type { Instant } from '@plotling/core/dates/localDate';
 import { callAiProvider } from '../../adapters/ai/callAiProvider';
 import type { Dependencies } from '../../dependencies';
-import { requireRecord } from '../../http/apiError';
+import { ApiError } from '../../http/apiError';
 import { publishGardenEvent } from '../events/publishGardenEvent';
 import { readPhoto } from '../media/mediaService';
 import { assertFeature } from '../tiers/tierGuards';
 import type { UserRow } from '../users/userRepository';
-import { runUserTransaction, type UserTransaction } from '../users/userTransaction';
-import { findCoachMessages, findExchangeMessages, insertCoachMessages, storeUsage } from './coachRepository';
+import { runUserTransaction } from '../users/userTransaction';
+import { findCoachMessages, findExchangeMessages, insertExchange } from './coachRepository';
 import { loadGardenContext } from './loadGardenContext';
-import { assertQuestionAvailable, getCurrentUsage, toCoachUsage } from './questionUsage';
-
-interface AnsweredQuestion {
-  question: CoachQuestion;
-  answer: CoachAnswer;
-  lastMessageAt: Instant | undefined;
-}
-
-function toExchange(questionId: string, [question, reply]: CoachMessage[], usage: CoachUsage): CoachExchange {
-  return {
-    ...usage,
-    question: requireRecord(question, 'Question', questionId),
-    reply: requireRecord(reply, 'Question', questionId),
-  };
-}
+import { assertQuestionAvailable, getCoachUsage, getQuestionLimit, toCoachUsage } from './questionUsage';
 
 /** Each message is at least 1 ms later than the one before, so `at` alone orders the conversation. */
-function insertExchange(
-  { database, user, now }: UserTransaction,
-  { question, answer, lastMessageAt }: AnsweredQuestion,
-): Promise<CoachMessage[]> {
-  const { text, ...details } = answer;
-  const askedAtMs = Math.max(now.getTime(), lastMessageAt ? Date.parse(lastMessageAt) + 1 : 0);
-  const sharedColumns = { userId: user.id, questionId: question.id };
-  return insertCoachMessages(database, [
-    { ...sharedColumns, ...question, role: 'user', at: new Date(askedAtMs).toISOString() },
-    {
-      ...sharedColumns,
+function getNextTimestamp(now: Date, [lastMessage]: CoachMessage[]): number {
+  return Math.max(now.getTime(), lastMessage ? Date.parse(lastMessage.at) + 1 : 0);
+}
+
+function buildMessages(
+  userId: string,
+  input: CoachQuestion,
+  { text, ...details }: CoachAnswer,
+  askedAtMs: number,
+): Pick<CoachExchange, 'question' | 'reply'> {
+  return {
+    question: { ...input, userId, role: 'user', details: null, at: new Date(askedAtMs).toISOString() },
+    reply: {
       id: randomUUID(),
+      userId,
       role: 'coach',
       text,
+      photoKey: null,
       details,
       at: new Date(askedAtMs + 1).toISOString(),
     },
-  ]);
+  };
 }
 
-/** Repeats the retry and limit checks under the user's lock, since other requests may have finished during the provider call. */
-async function storeExchange(
-  transaction: UserTransaction,
-  answeredQuestion: AnsweredQuestion,
+/** Without a stored exchange, either concurrent requests reached the limit or `questionId` is another user's. */
+async function requireStoredExchange(
+  user: UserRow,
+  questionId: string,
+  dependencies: Dependencies,
 ): Promise<CoachExchange> {
-  const { database, user, now } = transaction;
-  const { question, answer } = answeredQuestion;
-  const usage = await getCurrentUsage(database, user, now);
-  const messages = await insertExchange(transaction, answeredQuestion);
-  if (messages.length === 0) {
-    return toExchange(
-      question.id,
-      await findExchangeMessages(database, user.id, question.id),
-      toCoachUsage(user, usage),
-    );
-  }
-  if (answer.isUnsure) return toExchange(question.id, messages, toCoachUsage(user, usage));
-
+  const [question, reply] = await findExchangeMessages(dependencies.database, user.id, questionId);
+  const usage = await getCoachUsage(user, dependencies);
+  if (question && reply) return { ...usage, question, reply };
   assertQuestionAvailable(user, usage);
-  const nextUsage = { ...usage, usedQuestionCount: usage.usedQuestionCount + 1 };
-  await storeUsage(database, nextUsage);
-  await publishGardenEvent(transaction, { type: 'questionAnswered' });
-  return toExchange(question.id, messages, toCoachUsage(user, nextUsage));
+  throw new ApiError('not_found', `Question ${questionId} does not exist`);
 }
 
-/** A repeated `question.id` returns the stored exchange. The provider runs outside any transaction. */
+/** A repeated `input.id` returns the stored exchange. The provider runs outside any transaction. */
 export async function askCoach(
   user: UserRow,
-  question: CoachQuestion,
+  input: CoachQuestion,
   dependencies: Dependencies,
 ): Promise<CoachExchange> {
   const { database, clock, aiProvider } = dependencies;
-  const [storedMessages, usage, context] = await Promise.all([
-    findExchangeMessages(database, user.id, question.id),
-    getCurrentUsage(database, user, clock.getNow()),
+  const now = clock.getNow();
+  const [usage, context] = await Promise.all([
+    getCoachUsage(user, dependencies),
     loadGardenContext(user.id, dependencies),
   ]);
-  if (storedMessages.length > 0) return toExchange(question.id, storedMessages, toCoachUsage(user, usage));
-  if (question.photoKey) assertFeature(user, 'photoPestId');
+  if (context.recentMessages.some(({ id }) => id === input.id))
+    return requireStoredExchange(user, input.id, dependencies);
+  if (input.photoKey) assertFeature(user, 'photoPestId');
   assertQuestionAvailable(user, usage);
 
-  const photo = question.photoKey ? await readPhoto(user, question.photoKey, 'full', dependencies) : null;
+  const photo = input.photoKey ? await readPhoto(user, input.photoKey, 'full', dependencies) : null;
   const answer = await callAiProvider(() =>
-    aiProvider.answerQuestion({ question: question.text, photo, context }),
+    aiProvider.answerQuestion({ question: input.text, photo, context }),
   );
-  const lastMessageAt = context.recentMessages[0]?.at;
-  return runUserTransaction(user, dependencies, (transaction) =>
-    storeExchange(transaction, { question, answer, lastMessageAt }),
-  );
+
+  const messages = buildMessages(user.id, input, answer, getNextTimestamp(now, context.recentMessages));
+  const nextUsage = await insertExchange(database, {
+    ...messages,
+    countIncrement: answer.isUnsure ? 0 : 1,
+    questionLimit: getQuestionLimit(user),
+    resetsAt: usage.resetsAt,
+  });
+  if (!nextUsage) return requireStoredExchange(user, input.id, dependencies);
+
+  const isFirstAnswerToday = !answer.isUnsure && nextUsage.usedQuestionCount === 1;
+  if (isFirstAnswerToday) {
+    await runUserTransaction(user, dependencies, (transaction) =>
+      publishGardenEvent(transaction, { type: 'questionAnswered' }),
+    );
+  }
+  return { ...messages, ...toCoachUsage(user, nextUsage) };
 }
 
 export function listCoachMessages(
@@ -112,8 +97,4 @@ export function listCoachMessages(
   { database }: Dependencies,
 ): Promise<CoachMessage[]> {
   return findCoachMessages(database, user.id, query);
-}
-
-export async function getCoachUsage(user: UserRow, { database, clock }: Dependencies): Promise<CoachUsage> {
-  return toCoachUsage(user, await getCurrentUsage(database, user, clock.getNow()));
 }

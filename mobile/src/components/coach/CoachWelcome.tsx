@@ -10,7 +10,13 @@ import { useSuggestions } from './useSuggestions';
 const SUGGESTION_COUNT = 3;
 const SHORT_SCREEN_HEIGHT = 760;
 
-export function CoachWelcome({ onAsk }: { onAsk: (question: string) => void }): ReactElement {
+interface CoachWelcomeProps {
+  /** A draft hides the suggestions. */
+  hasDraft: boolean;
+  onAsk: (question: string) => void;
+}
+
+export function CoachWelcome({ hasDraft, onAsk }: CoachWelcomeProps): ReactElement {
   const { t } = useTranslation('coach');
   const { height } = useWindowDimensions();
   const suggestions = useSuggestions().slice(0, SUGGESTION_COUNT);
@@ -22,16 +28,18 @@ export function CoachWelcome({ onAsk }: { onAsk: (question: string) => void }): 
         message={t('welcome.message')}
         isCompact={height < SHORT_SCREEN_HEIGHT}
       />
-      <ListCard>
-        {suggestions.map(({ question, icon, tone }) => (
-          <ListRow
-            key={question}
-            title={question}
-            leading={<IconTile icon={icon} tone={tone} />}
-            onPress={() => onAsk(question)}
-          />
-        ))}
-      </ListCard>
+      {!hasDraft && (
+        <ListCard>
+          {suggestions.map(({ question, icon, tone }) => (
+            <ListRow
+              key={question}
+              title={question}
+              leading={<IconTile icon={icon} tone={tone} />}
+              onPress={() => onAsk(question)}
+            />
+          ))}
+        </ListCard>
+      )}
     </>
   );
 }

@@ -11,6 +11,7 @@ type QuestionContent = Omit<QuestionDraft, 'id'>;
 const EMPTY_CONTENT: QuestionContent = { text: '', photoId: null };
 
 export interface QuestionForm extends QuestionContent {
+  hasDraft: boolean;
   pendingQuestion: QuestionDraft | null;
   error: Error | null;
   changeDraft: (changes: Partial<QuestionContent>) => void;
@@ -55,6 +56,7 @@ export function useQuestionForm(): QuestionForm {
   return {
     text,
     photoId,
+    hasDraft: text.trim() !== '' || photoId !== null,
     pendingQuestion,
     // The upgrade sheet explains a tier error.
     error: getErrorBody(mutation.error)?.gate ? null : mutation.error,

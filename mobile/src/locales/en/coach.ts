@@ -8,7 +8,7 @@ export const coach = {
     remaining_other: '{{count}} questions left today',
     none: 'No questions left today',
     unlimited: 'Unlimited questions',
-    limitMessage: 'Your questions refill at midnight.',
+    limitMessage: 'Questions refill at midnight.',
     upgrade: 'Get more',
   },
   welcome: {
@@ -33,7 +33,7 @@ export const coach = {
     send: 'Send',
     addPhoto: 'Add a photo',
     lockedPhoto: 'Add a photo, locked on your plan',
-    photoAttached: 'Photo ready. Name the crop for a better answer.',
+    photoAttached: 'Name the crop for a better answer.',
     removePhoto: 'Remove photo',
   },
   retry: 'Try again',

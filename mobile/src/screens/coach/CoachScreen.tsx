@@ -48,7 +48,7 @@ export function CoachScreen(): ReactElement {
           onAddCrop={setNewCropId}
         />
       )}
-      {!hasConversation && query.data && <CoachWelcome onAsk={sendSuggestion} />}
+      {!hasConversation && query.data && <CoachWelcome hasDraft={form.hasDraft} onAsk={sendSuggestion} />}
       {!hasConversation && !query.data && <QueryFallback query={query} skeletonHeights={SKELETON_HEIGHTS} />}
       <CropSheet
         cropId={detailCropId}

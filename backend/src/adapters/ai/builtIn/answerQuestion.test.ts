@@ -3,6 +3,7 @@ import { addLocalDays } from '@plotling/core/dates/localDate';
 import { BED_ID, buildBed, buildPlant } from '@plotling/core/test/builders';
 import { describe, expect, it } from 'vitest';
 import { buildCoachRequest } from '../../../../test/coachFixtures';
+import { createSpotPhoto } from '../../../../test/spotPhotos';
 import { ARTICLES, isArticle, TOPICS } from '../knowledge/knowledgeBase';
 import { answerQuestion } from './answerQuestion';
 
@@ -186,6 +187,16 @@ describe('knowledge base', () => {
     expect(isUnsure).toBe(true);
     expect(relatedQuestions).toHaveLength(3);
   });
+});
+
+it('answers a greeting without using a question', async () => {
+  expect(await getAnswer('Thanks!')).toMatchObject({ verdict: 'Happy to help.', isUnsure: true });
+});
+
+it('asks for a dark photo to be retaken', async () => {
+  const answer = await getAnswer('What is this?', { photo: await createSpotPhoto('night') });
+
+  expect(answer).toMatchObject({ verdict: 'That photo is too dark for me.', isUnsure: true });
 });
 
 describe('safety', () => {

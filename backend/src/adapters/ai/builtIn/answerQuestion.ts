@@ -23,6 +23,7 @@ const NEAR_TOPIC_COUNT = 3;
 const MINIMUM_RELATED_SCORE_RATIO = 0.7;
 const UNSUPPORTED_PLANT =
   /\b(apples?|pears?|peach(es)?|plums?|figs?|citrus|avocados?|grapes?|(fruit|lemon|orange|cherry) trees?|roses?|orchids?|hydrangeas?|tulips?|succulents?|cactus|house ?plants?)\b/i;
+const SMALL_TALK = /^\W*(hi|hello|hey|help|thanks|thank you|cheers)( there| coach)?\W*$/i;
 const DEFAULT_QUESTIONS = [
   'What can I plant this month?',
   'Do my plants need water today?',
@@ -85,6 +86,7 @@ export async function answerQuestion(request: CoachRequest): Promise<CoachAnswer
   const query = resolveQuery(question, context.recentMessages);
   const cropIds = query.cropIds.slice(0, MAXIMUM_DETAIL_COUNT);
   if (photo) return answerPhoto(photo, cropIds, context);
+  if (SMALL_TALK.test(question)) return { ...createUnsureAnswer([]), verdict: 'Happy to help.' };
   if (cropIds.length === 0 && UNSUPPORTED_PLANT.test(question)) return createUnsureAnswer([]);
   if (query.terms.length === 0 && cropIds.length > 0)
     return answerCropFacts('growing', cropIds, context.units);

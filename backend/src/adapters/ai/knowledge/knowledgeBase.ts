@@ -48,8 +48,8 @@ const vocabularySchema = z.strictObject({
   cropAliases: z.record(z.string(), cropIdsSchema.element),
 });
 
-export type Article = z.infer<typeof articleSchema>;
-export type ComputedTopic = z.infer<typeof computedTopicSchema>;
+type Article = z.infer<typeof articleSchema>;
+type ComputedTopic = z.infer<typeof computedTopicSchema>;
 export type Topic = Article | ComputedTopic;
 
 function readJsonFile(path: string): unknown {

@@ -15,11 +15,16 @@ export interface ModelServerOptions {
   timeoutMs?: number;
 }
 
+export interface ChatMessage {
+  role: 'user' | 'assistant';
+  content: string;
+}
+
 interface Prompt<Reply> {
   replyName: string;
   replySchema: z.ZodType<Reply>;
   instructions: string;
-  history?: { role: 'user' | 'assistant'; content: string }[];
+  history?: ChatMessage[];
   text: string;
   /** JPEG images. */
   photos?: Buffer[];

@@ -64,7 +64,7 @@ it('grounds the prompt in the garden and the retrieved articles', async () => {
 
 it('sends the conversation oldest first', async () => {
   const recentMessages = [
-    { role: 'coach', text: 'In May.' },
+    { role: 'coach', text: 'Sow direct.', details: { verdict: 'In May.' } },
     { role: 'user', text: 'When do I plant corn?' },
   ];
 

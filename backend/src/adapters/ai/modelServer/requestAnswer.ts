@@ -1,4 +1,4 @@
-import type { CoachAnswer } from '@plotling/core/contracts/coach';
+import type { CoachAnswer, CoachMessage } from '@plotling/core/contracts/coach';
 import { createTextSchema } from '@plotling/core/contracts/primitives';
 import { hasFeature } from '@plotling/core/tiers/tiers';
 import { z } from 'zod';
@@ -10,7 +10,7 @@ import { isArticle } from '../knowledge/knowledgeBase';
 import { resolveQuery } from '../knowledge/resolveQuery';
 import { searchTopics } from '../knowledge/searchTopics';
 import { describeGarden } from './describeGarden';
-import type { ModelClient } from './modelClient';
+import type { ChatMessage, ModelClient } from './modelClient';
 
 const ARTICLE_COUNT = 3;
 const PHOTO_ONLY_QUESTION = 'What pest or problem does this photo show?';
@@ -46,6 +46,12 @@ function buildInstructions({ question, context }: CoachRequest, draft: CoachAnsw
   ].join('\n');
 }
 
+function toChatMessage({ text, details }: CoachMessage): ChatMessage {
+  return details
+    ? { role: 'assistant', content: `${details.verdict} ${text}` }
+    : { role: 'user', content: text || PHOTO_ONLY_QUESTION };
+}
+
 /** The built-in answer is the model's draft. It supplies computed dates, and the reply keeps its action and sources. */
 export async function requestAnswer(client: ModelClient, request: CoachRequest): Promise<CoachAnswer> {
   const safetyAnswer = findSafetyAnswer(request);
@@ -58,10 +64,7 @@ export async function requestAnswer(client: ModelClient, request: CoachRequest):
     replyName: 'coach_answer',
     replySchema,
     instructions: buildInstructions(request, draft),
-    history: context.recentMessages.toReversed().map(({ role, text }) => ({
-      role: role === 'coach' ? 'assistant' : 'user',
-      content: text || PHOTO_ONLY_QUESTION,
-    })),
+    history: context.recentMessages.toReversed().map(toChatMessage),
     text: question || PHOTO_ONLY_QUESTION,
     photos: photo ? [photo] : [],
   });

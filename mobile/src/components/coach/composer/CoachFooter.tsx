@@ -19,14 +19,14 @@ export function CoachFooter({ form, lastQuestion }: CoachFooterProps): ReactElem
   const suggestions = useSuggestions().filter(({ question }) => question !== lastQuestion);
   const isKeyboardOpen = useIsKeyboardOpen();
   const remainingCount = useRemainingQuestionCount();
-  const isComposing = isKeyboardOpen || form.text !== '' || form.photoId !== null;
+  const isComposing = isKeyboardOpen || form.hasDraft;
   const hasNotice = form.error !== null || remainingCount === 0;
 
   return (
     <>
       <CoachNotice error={form.error} onRetry={form.retryQuestion} />
       {lastQuestion !== undefined && !isComposing && !hasNotice && (
-        <ChipRow>
+        <ChipRow key={lastQuestion}>
           {suggestions.map(({ question }) => (
             <Chip key={question} label={question} onPress={() => form.sendSuggestion(question)} />
           ))}

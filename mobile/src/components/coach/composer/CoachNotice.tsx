@@ -22,8 +22,7 @@ export function CoachNotice({
     const code = getFailureCode(error);
     const message = getFailureMessage(code);
     const action = { label: t('retry'), onPress: onRetry };
-    if (code === 'network')
-      return <Banner tone="warning" icon="cloud-offline-outline" message={message} action={action} />;
+    if (code === 'network') return <Banner tone="warning" icon="cloud-offline-outline" message={message} />;
     if (code === 'ai_unavailable')
       return (
         <Banner tone="danger" icon="alert-circle" title={message} message={t('notCounted')} action={action} />

@@ -16,7 +16,6 @@ export function Composer({ form }: { form: QuestionForm }): ReactElement {
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
   const isSending = form.pendingQuestion !== null;
-  const isEmpty = form.text.trim() === '' && form.photoId === null;
 
   return (
     <View style={[fieldStyles.box, styles.box, isFocused && fieldStyles.focused]}>
@@ -42,7 +41,7 @@ export function Composer({ form }: { form: QuestionForm }): ReactElement {
         icon="arrow-up"
         variant="filled"
         accessibilityLabel={t('composer.send')}
-        isDisabled={isSending || isEmpty}
+        isDisabled={isSending || !form.hasDraft}
         onPress={form.sendDraft}
       />
     </View>

@@ -2,7 +2,8 @@ import { getCrop } from '@plotling/core/catalogue/crops';
 import type { Crop } from '@plotling/core/catalogue/cropSchema';
 import type { CoachAnswer } from '@plotling/core/contracts/coach';
 import { formatList } from '@plotling/core/text/formatList';
-import { CELL_SIZE_CM, formatLength, type UnitSystem } from '@plotling/core/units/units';
+import type { UnitSystem } from '@plotling/core/units/units';
+import { formatProseLength } from '../../knowledge/convertMeasurements';
 import { joinParagraphs } from './answerText';
 
 const SUN_DESCRIPTIONS = {
@@ -15,18 +16,20 @@ type Description = Pick<CoachAnswer, 'verdict' | 'text'>;
 
 function describeGrowing({ pluralName, sunNeed, spacingCm, guidance }: Crop, units: UnitSystem): Description {
   return {
-    verdict: `Grow ${pluralName} ${formatLength(spacingCm, units)} apart, in ${SUN_DESCRIPTIONS[sunNeed]}.`,
+    verdict: `Grow ${pluralName} ${formatProseLength(spacingCm, units)} apart, in ${SUN_DESCRIPTIONS[sunNeed]}.`,
     text: joinParagraphs([guidance.planting, guidance.care, guidance.ripeness]),
   };
 }
 
 function describeSpacing(crop: Crop, units: UnitSystem): Description {
   const depth =
-    crop.sowingDepthCm === 0 ? 'level with the surface' : `${formatLength(crop.sowingDepthCm, units)} deep`;
+    crop.sowingDepthCm === 0
+      ? 'level with the surface'
+      : `${formatProseLength(crop.sowingDepthCm, units)} deep`;
   return {
-    verdict: `Space ${crop.pluralName} ${formatLength(crop.spacingCm, units)} apart, and sow ${depth}.`,
+    verdict: `Space ${crop.pluralName} ${formatProseLength(crop.spacingCm, units)} apart, and sow ${depth}.`,
     text: joinParagraphs([
-      `A ${formatLength(CELL_SIZE_CM, units)} square of your bed holds ${crop.plantsPerCell}. Plants grow about ${formatLength(crop.heightCm, units)} tall.`,
+      `Each cell of your bed holds ${crop.plantsPerCell}. Plants grow about ${formatProseLength(crop.heightCm, units)} tall.`,
       crop.guidance.planting,
     ]),
   };

@@ -1,9 +1,8 @@
 import type { CoachAnswer } from '@plotling/core/contracts/coach';
+import { LIKELY_CONFIDENCE } from '@plotling/core/photos/findings';
 import type { GardenContext } from '../../coachRequest';
 import { identifyPhoto } from '../identifyPhoto';
 import { getGardenCropIds } from './gardenPlants';
-
-const LIKELY_CONFIDENCE = 0.7;
 
 const RETAKE_VERDICTS = {
   dark: 'That photo is too dark for me.',

@@ -1,4 +1,9 @@
-import { getCalendarMonth, getMonthEntries, listCalendarMonths } from '@plotling/core/calendar/monthEntries';
+import {
+  getCalendarMonth,
+  getMonthEntries,
+  listCalendarMonths,
+  type CalendarEntry,
+} from '@plotling/core/calendar/monthEntries';
 import {
   findNextOutdoorWindow,
   getPlantingWindows,
@@ -65,17 +70,24 @@ function answerForCrops(crop: Crop, otherCrops: Crop[], context: GardenContext):
   };
 }
 
+function describeMonth(entries: CalendarEntry[], zone: string): string {
+  const hasOutdoorWindow = entries.some(({ windows }) => windows.some(({ kind }) => kind !== 'sowIndoors'));
+  const otherCropIds = entries.slice(MAXIMUM_DETAIL_COUNT).map(({ crop }) => crop.id);
+  const introduction = hasOutdoorWindow
+    ? `They are the easiest choices for zone ${zone}.`
+    : `Sow them indoors, since nothing goes outside yet in zone ${zone}.`;
+  return joinParagraphs([
+    `${introduction} Tap a crop for its exact dates.`,
+    otherCropIds.length > 0 ? `You could also start ${formatCropNames(otherCropIds)}.` : '',
+  ]);
+}
+
 function answerForMonth(month: DateRange, { beds, climate, today }: GardenContext): CoachAnswer {
   const crops = CROPS_BY_EASE.filter(
     ({ sunNeed }) => beds.length === 0 || beds.some(({ sunClass }) => hasEnoughSun(sunClass, sunNeed)),
   );
   const { inMonth, later } = getMonthEntries(crops, climate, month);
-  const cropIds = inMonth.map(({ crop }) => crop.id);
-  const outdoorCropIds = inMonth
-    .filter(({ windows }) => windows.some(({ kind }) => kind !== 'sowIndoors'))
-    .map(({ crop }) => crop.id);
-  const indoorCropIds = cropIds.filter((cropId) => !outdoorCropIds.includes(cropId));
-  const bestCropIds = cropIds.slice(0, MAXIMUM_DETAIL_COUNT);
+  const bestCropIds = inMonth.slice(0, MAXIMUM_DETAIL_COUNT).map(({ crop }) => crop.id);
   const [bestCropId] = bestCropIds;
   const monthName = formatMonth(getMonth(month.startDate));
 
@@ -91,12 +103,7 @@ function answerForMonth(month: DateRange, { beds, climate, today }: GardenContex
   }
   return {
     verdict: `In ${monthName}, start with ${formatCropNames(bestCropIds)}.`,
-    text: joinParagraphs([
-      outdoorCropIds.length > 0
-        ? `Outdoors in zone ${climate.zone} you can plant ${formatCropNames(outdoorCropIds)}.`
-        : `Nothing goes outdoors yet in zone ${climate.zone}.`,
-      indoorCropIds.length > 0 ? `Indoors, sow ${formatCropNames(indoorCropIds)}.` : '',
-    ]),
+    text: describeMonth(inMonth, climate.zone),
     sources: ['climate', 'catalogue'],
     cropIds: bestCropIds,
     action: { type: 'addToBed', cropId: bestCropId },

@@ -7,8 +7,8 @@ import { getHemisphere } from '@plotling/core/climate/climate';
 import type { Bed } from '@plotling/core/contracts/beds';
 import type { CoachAnswer } from '@plotling/core/contracts/coach';
 import type { LocalDate } from '@plotling/core/dates/localDate';
-import { formatLength } from '@plotling/core/units/units';
 import type { GardenContext } from '../../coachRequest';
+import { formatProseLength } from '../../knowledge/convertMeasurements';
 import { formatRelativeDate, joinParagraphs, MAXIMUM_DETAIL_COUNT } from './answerText';
 import { findActivePlants } from './gardenPlants';
 
@@ -66,7 +66,7 @@ function answerWithoutPlants(cropIds: string[], { units }: GardenContext): Coach
     .map(getCrop)
     .map(({ pluralName, waterNeed }) => `For ${pluralName}, ${ADVICE_BY_WATER_NEED[waterNeed]}.`);
   return {
-    verdict: `Aim for about ${formatLength(WEEKLY_WATER_DEPTH_MM / MM_PER_CM, units)} of water a week, counting rain.`,
+    verdict: `Aim for about ${formatProseLength(WEEKLY_WATER_DEPTH_MM / MM_PER_CM, units)} of water a week, counting rain.`,
     text: joinParagraphs([
       [...cropAdvice, 'Push a finger in, and water when it is dry at the second knuckle.', TECHNIQUE].join(
         ' ',
