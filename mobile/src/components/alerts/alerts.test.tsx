@@ -1,9 +1,11 @@
 import { buildAlert, buildRainDays } from '@plotling/core/test/alertBuilders';
 import { BED_ID, buildBed, buildPlant, buildSnapshot, buildUser } from '@plotling/core/test/builders';
 import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { createFakeNotifications } from '../../../test/fakeNotifications';
+import { createFakeServices } from '../../../test/fakeServices';
 import { api, renderScreen } from '../../../test/renderScreen';
+import { App } from '../../App';
 import { getBackgroundRuntime } from '../../device/backgroundRuntime';
 import { AlertScreen } from '../../screens/alerts/AlertScreen';
 import { applyWrite } from '../../store/applyWrite';
@@ -126,9 +128,12 @@ describe('NotificationListener', () => {
   });
 
   it('opens the alert whose notification started the app', async () => {
-    const { onNavigate } = await renderListener({ launchTarget: { alertId: frostAlert.id } });
+    const notifications = createFakeNotifications({ launchTarget: { alertId: frostAlert.id } });
+    api.onGet('/today').reply(200, buildAlertSnapshot([frostAlert]));
 
-    expect(onNavigate.mock.calls).toEqual([['Alert', { alertId: frostAlert.id }]]);
+    render(<App services={createFakeServices({ notifications })} />);
+
+    expect(await screen.findByText('Cover to the ground')).toBeOnTheScreen();
   });
 
   it('opens the ticket of a tapped support reply', async () => {
