@@ -1,5 +1,5 @@
 import { buildBed, buildCareTask, buildPlant, buildSnapshot } from '@plotling/core/test/builders';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { api, renderScreen } from '../../../test/renderScreen';
 import { TodayScreen } from './TodayScreen';
@@ -69,7 +69,8 @@ it.each([
 
 it('re-renders no unrelated card or row when a task is tapped', async () => {
   await renderToday([buildCareTask(), buildCareTask({ type: 'pestCheck' })]);
-  await screen.findByText('2 tasks');
+  // The cards' own queries deliver their first result on a timer.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   onRender.mockClear();
 
   fireEvent.press(getWaterTask());
