@@ -4,6 +4,8 @@ import { getButton } from './actions';
 const MOVE_STEP_COUNT = 6;
 /** An upward movement that takes a crop out of the tray. */
 const LIFT_DISTANCE = 40;
+/** Chromium treats the release of a moving finger as a fling, and suppresses the tap that interrupts it. */
+const RELEASE_DELAY_MS = 200;
 
 /** Cells count from 0. Their labels count from 1. */
 export function getCell(page, cellX, cellY) {
@@ -43,6 +45,7 @@ export async function startTouch(page, ...startPoints) {
       currentPoints = targets;
     },
     async endTouch() {
+      await page.waitForTimeout(RELEASE_DELAY_MS);
       await dispatchTouch('touchEnd', []);
       await session.detach();
     },

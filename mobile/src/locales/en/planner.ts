@@ -77,7 +77,7 @@ export const planner = {
     emptyMessage: 'New to this? Start with {{size}} of topsoil and compost.',
     tips: 'Tips',
     soundTitle: 'Everything gets along',
-    soundMessage: 'Hold and drag a plant to move it, or tap it for more.',
+    soundMessage: 'Hold a plant to move it. Tap it for more.',
     companions_one: '1 pair of good neighbours.',
     companions_other: '{{count}} pairs of good neighbours.',
     notSavedTitle: 'Not saved yet. Your plan is kept.',
