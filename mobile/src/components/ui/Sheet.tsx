@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetPresentation } from '../../hooks/useSheetPresentation';
 import { motion } from '../../theme/motion';
 import { radii } from '../../theme/radii';
@@ -44,7 +44,7 @@ export function Sheet({
   const styles = useStyles();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   const { isPresented, isVisible, endPresentation } = useSheetPresentation(isOpen);
   // react-native-modal treats a duration of 0 as unset.
   const durationMs = useReducedMotion() ? 1 : motion.sheetMs;
@@ -68,8 +68,8 @@ export function Sheet({
       backdropTransitionOutTiming={durationMs}
       backdropColor={colors.scrim}
       backdropOpacity={0.55}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={windowSize.width}
+      deviceHeight={windowSize.height}
       useNativeDriver
       useNativeDriverForBackdrop
       statusBarTranslucent
