@@ -32,6 +32,10 @@
       div:has(+ input[role='switch']) {
         background: white !important;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

@@ -9,8 +9,6 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { api, renderScreen } from '../../../test/renderScreen';
 import { PlantScreen } from './PlantScreen';
 
-jest.mock('../../components/photos/PlantHealthSection', () => ({ PlantHealthSection: () => null }));
-
 // FlatList renders further rows from a timer.
 jest.useFakeTimers();
 
