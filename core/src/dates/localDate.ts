@@ -1,9 +1,9 @@
 import { addDays } from 'date-fns/addDays';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 import { getISOWeek } from 'date-fns/getISOWeek';
 import { getISOWeekYear } from 'date-fns/getISOWeekYear';
 import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { DAY_MS } from './durations';
 
 /** A calendar date as `YYYY-MM-DD`, without a time zone. Values compare correctly as strings. */
 export type LocalDate = string;
@@ -54,7 +54,8 @@ export function addLocalDays(date: LocalDate, dayCount: number): LocalDate {
 
 /** The result is negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: LocalDate, endDate: LocalDate): number {
-  return differenceInCalendarDays(parseLocalDate(endDate), parseLocalDate(startDate));
+  // A date without a time parses as midnight UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / DAY_MS;
 }
 
 export function isDateInRange(date: LocalDate, range: DateRange): boolean {
