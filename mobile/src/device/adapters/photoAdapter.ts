@@ -31,6 +31,9 @@ async function storeShrunkenJpeg({ uri, width, height }: ImagePickerAsset): Prom
   }
   const image = await context.renderAsync();
   const cachedJpeg = await image.saveAsync({ format: SaveFormat.JPEG, compress: PHOTO_JPEG_QUALITY });
+  // Frees the native bitmaps without waiting for garbage collection.
+  context.release();
+  image.release();
 
   const photoId = createId();
   getPhotoDirectory().create({ idempotent: true });
