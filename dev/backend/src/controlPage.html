@@ -93,6 +93,7 @@
         <label>Daily rain, mm <input name="rain" value="0 0 0 0 0 0 0 0 0 0" /></label>
         <button value="setForecast">Set the forecast</button>
         <button value="failForecast">Make the forecast fail</button>
+        <button value="resetForecast">Use seasonal weather</button>
         <button value="runAlerts">Run the alert job</button>
       </form>
       <form>
@@ -137,6 +138,7 @@
           { dailyMinTemperatureC: parseNumbers(minima), dailyRainMm: parseNumbers(rain) },
         ],
         failForecast: () => ['PUT', '/dev/forecast', { isFailing: true }],
+        resetForecast: () => ['DELETE', '/dev/forecast', {}],
         runAlerts: () => ['POST', '/dev/jobs/alerts', {}],
         setTier: (fields) => ['PUT', '/dev/tier', fields],
         listPushes: ({ email }) => ['GET', `/dev/pushes?${new URLSearchParams({ email })}`],
