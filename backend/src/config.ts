@@ -9,6 +9,19 @@ const emailListSchema = z
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).overwrite((url) => url.replace(/\/+$/, ''));
 
+/** Accepts `\n` for a line break, because many hosts allow only one line per variable. */
+const privateKeySchema = z
+  .string()
+  .trim()
+  .overwrite((key) => key.replaceAll('\\n', '\n'))
+  .startsWith('-----BEGIN PRIVATE KEY-----', 'must be the contents of a PKCS #8 (.p8) file');
+
+/** A sign-in provider needs all of its variables or none. */
+const PROVIDER_VARIABLE_GROUPS = [
+  ['GOOGLE_ISSUER', 'GOOGLE_CLIENT_ID', 'GOOGLE_CLIENT_SECRET'],
+  ['APPLE_ISSUER', 'APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+] as const;
+
 const configSchema = z
   .object({
     DATABASE_URL: z.string(),
@@ -26,10 +39,35 @@ const configSchema = z
     AI_BASE_URL: httpUrlSchema.optional(),
     AI_MODEL: z.string().optional(),
     AI_API_KEY: z.string().optional(),
+    APP_REDIRECT_URL: z
+      .url()
+      .regex(/^[^?#]+$/, 'must have no query or fragment')
+      .default('plotling://sign-in'),
+    GOOGLE_ISSUER: httpUrlSchema.optional(),
+    GOOGLE_CLIENT_ID: z.string().optional(),
+    GOOGLE_CLIENT_SECRET: z.string().optional(),
+    APPLE_ISSUER: httpUrlSchema.optional(),
+    APPLE_CLIENT_ID: z.string().optional(),
+    APPLE_TEAM_ID: z.string().optional(),
+    APPLE_KEY_ID: z.string().optional(),
+    APPLE_PRIVATE_KEY: privateKeySchema.optional(),
   })
   .refine((config) => !config.AI_BASE_URL || config.AI_MODEL, {
     path: ['AI_MODEL'],
     error: 'missing, and required by AI_BASE_URL',
+  })
+  .superRefine((config, context) => {
+    for (const names of PROVIDER_VARIABLE_GROUPS) {
+      const presentName = names.find((name) => config[name]);
+      if (!presentName) continue;
+      for (const missingName of names.filter((name) => !config[name])) {
+        context.addIssue({
+          code: 'custom',
+          path: [missingName],
+          message: `missing, and required by ${presentName}`,
+        });
+      }
+    }
   });
 
 export type Config = z.infer<typeof configSchema>;

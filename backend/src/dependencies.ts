@@ -1,4 +1,4 @@
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import { createAiProvider } from './adapters/ai/createAiProvider';
 import type { AiProvider } from './adapters/ai/aiProvider';
 import { createForecastClient, type ForecastClient } from './adapters/forecast/forecastClient';
@@ -7,6 +7,7 @@ import { createMediaStore, type MediaStore } from './adapters/media/mediaStore';
 import { createPushSender, type PushSender } from './adapters/push/pushSender';
 import type { Config } from './config';
 import { connectDatabase, type DatabasePool } from './database/connection';
+import { createLogger } from './logger';
 import { systemClock, type Clock } from './time/clock';
 
 export interface Dependencies {
@@ -22,7 +23,7 @@ export interface Dependencies {
 }
 
 export function createDependencies(config: Config, clock: Clock = systemClock): Dependencies {
-  const logger = pino({ level: config.LOG_LEVEL });
+  const logger = createLogger(config.LOG_LEVEL);
   const database = connectDatabase(config.DATABASE_URL, logger);
   return {
     config,

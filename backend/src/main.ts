@@ -1,17 +1,12 @@
-import { ConfigurationError, parseConfig } from './config';
-import { migrateDatabase } from './database/migrate';
 import { createApp } from './app';
-import { createDependencies } from './dependencies';
-import { startWorker } from './jobs/worker';
+import { runProcess } from './runProcess';
 
-async function main(): Promise<void> {
-  const dependencies = createDependencies(parseConfig(process.env));
-  await migrateDatabase(dependencies);
-  await startWorker(dependencies);
-  await createApp(dependencies).listen({ host: dependencies.config.HOST, port: dependencies.config.PORT });
-}
-
-main().catch((error: unknown) => {
-  console.error(error instanceof ConfigurationError ? error.message : error);
-  process.exit(1);
+runProcess(async (dependencies) => {
+  const app = createApp(dependencies);
+  await app.listen({ host: dependencies.config.HOST, port: dependencies.config.PORT });
+  return async () => {
+    // Otherwise a connection with a request in progress stays open after its response, and delays the exit.
+    app.server.keepAliveTimeout = 1;
+    await app.close();
+  };
 });

@@ -13,6 +13,8 @@ import { startForecastServer } from './forecastServer';
 import { startOidcServer } from './oidcServer';
 import { startSmtpSink } from './smtpSink';
 
+const PREVIEW_URL = 'http://localhost:8081/';
+
 const DEV_ENVIRONMENT = {
   JWT_SECRET: 'development-secret-with-32-characters',
   SUPPORT_AGENT_EMAILS: 'agent@plotling.test',
@@ -52,13 +54,15 @@ export async function startDevBackend({
   const [smtpSink, forecastServer, oidcServer] = await Promise.all([
     startSmtpSink(onCodeReceived),
     startForecastServer(clock),
-    startOidcServer(url),
+    startOidcServer(clock, environment.HOST),
   ]);
   const config = parseConfig({
     ...DEV_ENVIRONMENT,
     SMTP_URL: smtpSink.url,
     FORECAST_URL: forecastServer.url,
     PUBLIC_URL: url,
+    // `npm run dev:phone` sets PUBLIC_URL, and needs the default: the app's scheme.
+    APP_REDIRECT_URL: environment.PUBLIC_URL ? undefined : PREVIEW_URL,
     ...oidcServer.environment,
     ...environment,
   });
@@ -75,6 +79,8 @@ export async function startDevBackend({
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 600,
   });
+  // This header would detach the sign-in popup from the preview that opened it.
+  app.addHook('onRequest', async (_request, reply) => reply.raw.removeHeader('cross-origin-opener-policy'));
   registerDevRoutes(app, dependencies, { clock, smtpSink });
   registerAlertDevRoutes(app, dependencies, { forecastServer, fakePushSender });
   await app.listen({ host: config.HOST, port: config.PORT });

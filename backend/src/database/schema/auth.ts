@@ -1,4 +1,5 @@
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { SOCIAL_PROVIDER_IDS } from '@plotling/core/contracts/socialSignIn';
+import { index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
 import { instant } from './columns';
 import { createOwnerColumn } from './users';
 
@@ -23,4 +24,15 @@ export const sessions = pgTable(
     expiresAt: instant().notNull(),
   },
   (table) => [index().on(table.userId), index().on(table.tokenHash), index().on(table.previousTokenHash)],
+);
+
+export const socialIdentities = pgTable(
+  'social_identities',
+  {
+    providerId: text({ enum: SOCIAL_PROVIDER_IDS }).notNull(),
+    /** The `sub` claim, which outlives a change of email address. */
+    subject: text().notNull(),
+    userId: createOwnerColumn(),
+  },
+  (table) => [primaryKey({ columns: [table.providerId, table.subject] }), index().on(table.userId)],
 );
