@@ -77,8 +77,10 @@ test('progress with two seasons', async ({ page, backend, openApp }) => {
 test('progress of a new account', async ({ page, backend, openApp }) => {
   await backend.setClock('2027-05-15T10:00:00-05:00');
   await openApp(await backend.createUser());
+  await page.setViewportSize({ width: 320, height: 568 });
+  await expect(page.getByText(/Open-Meteo/)).toBeVisible();
   await page.getByRole('button', { name: /^This week/ }).evaluate((tile) => tile.scrollIntoView());
-  await captureScreen(page, 'progress/today-tiles-weekend');
+  await captureViewport(page, 'progress/today-tiles-weekend');
 
   await openTab(page, 'Progress');
   await expect(page.getByText('Your season in pictures')).toBeVisible();
