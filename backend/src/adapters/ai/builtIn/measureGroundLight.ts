@@ -17,7 +17,7 @@ interface Pixel {
   warmth: number;
 }
 
-export type MeanLight = Pick<Pixel, 'brightness' | 'warmth'>;
+type MeanLight = Pick<Pixel, 'brightness' | 'warmth'>;
 
 export interface GroundLight {
   overall: MeanLight;
