@@ -4,6 +4,7 @@ import { expect, test } from '../support/fixtures';
 
 test('sign-in', async ({ page, openApp }) => {
   await openApp();
+  await expect(getButton(page, 'Continue with Google')).toBeVisible();
   await captureScreen(page, 'sign-in/email');
 
   await getButton(page, 'Send me a code').tap();

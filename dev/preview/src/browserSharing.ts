@@ -15,4 +15,5 @@ export const browserSharing: SharingService = {
     ),
   shareFile: async ({ fileName, mimeType, bytes }) =>
     downloadUrl(URL.createObjectURL(new Blob([bytes], { type: mimeType })), fileName),
+  deleteSharedFiles: () => undefined,
 };

@@ -103,6 +103,10 @@ textarea {
   outline-offset: 2px;
 }
 
+:is(input, select, textarea):focus-visible {
+  outline-offset: -1px;
+}
+
 dl > div {
   display: flex;
   justify-content: space-between;

@@ -87,7 +87,7 @@ a.card:hover,
 
 .narrow {
   width: min(100%, 420px);
-  margin-inline: auto;
+  margin: 5vh auto 0;
 }
 
 .empty {
@@ -197,6 +197,11 @@ a.card:hover,
 
   .brand {
     width: 100%;
+  }
+
+  .filter {
+    padding-inline: 10px;
+    font-size: 13px;
   }
 
   .agent-email {

@@ -222,6 +222,17 @@ describe('users', () => {
     expect((await browser.openPage('/admin/users?email=+Sam@Example.com')).body).toContain(user.id);
   });
 
+  it('hides the plants of a user without tickets', async () => {
+    const user = await testApp.createUser();
+    await createBed(user, { cropIds: ['radish'] });
+    const browser = await signInAsAgent();
+
+    const { body } = await browser.openPage(`/admin/users?email=${user.email}`);
+
+    expect(body).toContain('stay private');
+    expect(body).not.toContain('Radish');
+  });
+
   it('reports an unknown address', async () => {
     const browser = await signInAsAgent();
 

@@ -15,7 +15,7 @@ const INSTANT_FORMAT = new Intl.DateTimeFormat('en-GB', {
 const ERROR_TEXT_BY_STATUS: Record<number, string> = {
   400: "Some of those details weren't accepted. Go back and check them.",
   403: 'That form has expired. Go back, reload the page and try again.',
-  404: "That page doesn't exist. Its account may have been deleted.",
+  404: "That page doesn't exist, or the gardener has deleted their account.",
   413: 'That is too large to send.',
   429: 'Too many tries. Wait a little while and try again.',
 };

@@ -1,9 +1,9 @@
-import type { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
 import { getCrop } from '@plotling/core/catalogue/crops';
 import { getFindingGuide } from '@plotling/core/photos/findings';
 import { ZipArchive } from 'archiver';
-import { stringify, type Options } from 'csv-stringify';
+import { stringify, type Options } from 'csv-stringify/sync';
 import type { Dependencies } from '../../dependencies';
 import { assertFeature } from '../tiers/tierGuards';
 import type { UserRow } from '../users/userRepository';
@@ -11,10 +11,8 @@ import { EXPORT_FILES, type ExportFile } from './exportFiles';
 import { EXPORT_BATCH_SIZE, type BatchRequest, type ExportRow } from './exportRepository';
 
 const CSV_OPTIONS: Options = {
-  header: true,
-  // Without a byte order mark, Excel does not read the file as UTF-8.
-  bom: true,
   escape_formulas: true,
+  // Some locales split cells at a semicolon or a tab.
   quoted_match: /[\r\n;\t]/,
   cast: { boolean: String },
 };
@@ -29,23 +27,25 @@ function toCsvRecord({ cells }: ExportRow): Record<string, unknown> {
   };
 }
 
-/** Holds one batch in memory, and no database connection while the client is slow. */
-async function* readRecords(
-  file: ExportFile,
+/** Yields one chunk per batch, and holds no database connection while the client is slow. */
+async function* generateCsv(
+  { columns, findBatch }: ExportFile,
   request: BatchRequest,
-): AsyncGenerator<Record<string, unknown>> {
+): AsyncGenerator<string> {
+  // Without a byte order mark, Excel does not read the file as UTF-8.
+  yield stringify([columns], { bom: true });
   let rows: ExportRow[] = [];
   do {
-    rows = await file.findBatch({ ...request, after: rows.at(-1)?.cursor });
-    yield* rows.map(toCsvRecord);
+    rows = await findBatch({ ...request, after: rows.at(-1)?.cursor });
+    yield stringify(rows.map(toCsvRecord), { ...CSV_OPTIONS, columns });
   } while (rows.length === EXPORT_BATCH_SIZE);
 }
 
 async function writeFiles(archive: ZipArchive, request: BatchRequest): Promise<void> {
   for (const file of EXPORT_FILES) {
-    const csvStream = stringify({ ...CSV_OPTIONS, columns: file.columns });
+    const csvStream = Readable.from(generateCsv(file, request), { objectMode: false });
     archive.append(csvStream, { name: file.name });
-    await pipeline(readRecords(file, request), csvStream);
+    await finished(csvStream);
   }
   await archive.finalize();
 }

@@ -1,6 +1,12 @@
 import type { ReactElement } from 'react';
+import { DeleteAccountCard } from './DeleteAccountCard';
+import { SignOutCard } from './SignOutCard';
 
-// SCAFFOLD: Settings' last cards: sign out, then delete account.
-export function AccountActions(): ReactElement | null {
-  return null;
+export function AccountActions(): ReactElement {
+  return (
+    <>
+      <SignOutCard />
+      <DeleteAccountCard />
+    </>
+  );
 }

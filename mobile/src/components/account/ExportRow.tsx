@@ -1,6 +1,36 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+import { useExportMutation } from '../../api/account';
+import { getErrorMessage } from '../../api/errorMessages';
+import { useHasFeature } from '../../api/snapshot';
+import { useToast } from '../../hooks/useToast';
+import { useTheme } from '../../theme/theme';
+import { LockedRow } from '../settings/LockedRow';
+import { IconTile } from '../ui/IconTile';
+import { ListRow } from '../ui/ListRow';
 
-// SCAFFOLD: a ListRow that exports the data, or opens the upgrade sheet.
-export function ExportRow(): ReactElement | null {
-  return null;
+export function ExportRow(): ReactElement {
+  const { t } = useTranslation('support');
+  const { colors } = useTheme();
+  const showToast = useToast();
+  const hasExport = useHasFeature('export');
+  const dataExport = useExportMutation();
+  const rowProps = { title: t('export.title'), leading: <IconTile icon="download" tone="info" /> };
+
+  function startExport(): void {
+    dataExport.mutate(undefined, { onError: (error) => showToast({ message: getErrorMessage(error) }) });
+  }
+
+  if (!hasExport) return <LockedRow {...rowProps} feature="export" onUpgraded={startExport} />;
+  if (dataExport.isPending) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={t('export.preparing')}
+        trailing={<ActivityIndicator aria-label={t('export.preparing')} color={colors.primary} />}
+      />
+    );
+  }
+  return <ListRow {...rowProps} subtitle={t('export.description')} onPress={startExport} />;
 }

@@ -1,4 +1,4 @@
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import Share, { type ShareOptions } from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import type { SharingService } from '../sharing';
@@ -8,9 +8,13 @@ async function openShareSheet(options: ShareOptions): Promise<void> {
 }
 
 /** On Android, react-native-share exposes files from the cache directory. */
+function getSharedDirectory(): Directory {
+  return new Directory(Paths.cache, 'shared');
+}
+
 function createCacheFile(fileName: string): File {
-  const file = new File(Paths.cache, fileName);
-  file.create({ overwrite: true });
+  const file = new File(getSharedDirectory(), fileName);
+  file.create({ overwrite: true, intermediates: true });
   return file;
 }
 
@@ -25,5 +29,9 @@ export const sharingService: SharingService = {
     const file = createCacheFile(fileName);
     file.write(bytes);
     await openShareSheet({ url: file.uri, type: mimeType });
+  },
+  deleteSharedFiles() {
+    const directory = getSharedDirectory();
+    if (directory.exists) directory.delete();
   },
 };
