@@ -1,5 +1,6 @@
 import type { DayRange } from '@plotling/core/calendar/dayRange';
-import { DAYS_PER_YEAR, getDayOfYear } from '@plotling/core/climate/frostDates';
+import { getDayOfYear } from '@plotling/core/climate/frostDates';
+import { DAYS_PER_YEAR } from '@plotling/core/dates/durations';
 import { monthDaySchema } from '@plotling/core/contracts/climate';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';

@@ -1,5 +1,6 @@
 import { getHemisphere } from '@plotling/core/climate/climate';
-import { DAYS_PER_YEAR, getDayOfYear, MIDWINTER_DATES } from '@plotling/core/climate/frostDates';
+import { getDayOfYear, MIDWINTER_DATES } from '@plotling/core/climate/frostDates';
+import { DAYS_PER_YEAR } from '@plotling/core/dates/durations';
 import type { Sample } from './interpolation';
 import type { Station } from './sourceData';
 import { calculateMean, calculateQuantile } from './statistics';

@@ -1,6 +1,7 @@
 import { estimateClimate, estimateFrostDates } from '@plotling/backend/modules/climate/estimateClimate';
 import { getHemisphere } from '@plotling/core/climate/climate';
-import { DAYS_PER_YEAR, getDayOfYear, MIDWINTER_DATES } from '@plotling/core/climate/frostDates';
+import { getDayOfYear, MIDWINTER_DATES } from '@plotling/core/climate/frostDates';
+import { DAYS_PER_YEAR } from '@plotling/core/dates/durations';
 import { ZONES } from '@plotling/core/climate/zones';
 import type { Coordinates } from '@plotling/core/contracts/climate';
 import { FINE_STEP_DEGREES } from './fitClimateGrid';

@@ -1,9 +1,10 @@
 import type { Crop, SowWindow } from '../catalogue/cropSchema';
-import { DAYS_PER_WEEK, type DayRange } from './dayRange';
-import { findWarmRange, type GrowingSeason } from './growingSeason';
+import { DAYS_PER_WEEK } from '../dates/durations';
+import { findWarmRange } from './dailyTemperatures';
+import type { DayRange } from './dayRange';
+import type { GrowingSeason } from './growingSeason';
+import { getPlantingMinimumC } from './summerWarmth';
 
-/** A crop that must wait longer than this for enough warmth does not suit the climate. */
-const MAXIMUM_DELAY_DAYS = 49;
 /** Cool weather delays or shortens a window, but leaves this many days. */
 const MINIMUM_WINDOW_DAYS = 21;
 const MINIMUM_SUMMER_GAP_DAYS = 21;
@@ -29,8 +30,8 @@ function resolveWindow(crop: Crop, season: GrowingSeason, anchor: SowWindow['anc
   const anchorDay = anchor === 'lastFrost' ? season.anchorRange.startDay : season.anchorRange.endDay;
   const startDay = anchorDay + sowWindow.startWeeksFromLastFrost * DAYS_PER_WEEK;
   const endDay = anchorDay + sowWindow.endWeeks * DAYS_PER_WEEK;
-  const delayRange = { startDay, endDay: startDay + MAXIMUM_DELAY_DAYS };
-  const warmRange = findWarmRange(season.dailyMeansC, delayRange, crop.temperatureRangeC.min);
+  const delayRange = { startDay, endDay: season.anchorRange.endDay };
+  const warmRange = findWarmRange(season.dailyMeansC, delayRange, getPlantingMinimumC(crop, season));
   return (
     warmRange && {
       startDay: warmRange.startDay,

@@ -1,11 +1,13 @@
 import type { Crop, SowKind } from '../catalogue/cropSchema';
-import { DAYS_PER_YEAR } from '../climate/frostDates';
+import { DAYS_PER_WEEK, DAYS_PER_YEAR } from '../dates/durations';
 import type { Climate } from '../contracts/climate';
 import { getAnchoredRanges, isPlantedDormant } from './anchoredRanges';
-import { countRangeDays, DAYS_PER_WEEK, getDayIndex, shiftDayRange, type DayRange } from './dayRange';
+import { countRangeDays, getDayIndex, shiftDayRange, type DayRange } from './dayRange';
 import { getGrowingSeason } from './growingSeason';
+import { hasEnoughWarmDays } from './summerWarmth';
 import { getTemperatureRanges } from './temperatureRanges';
 
+const MINIMUM_USEFUL_WINDOW_DAYS = 12;
 const PERENNIAL_HEAT_TOLERANCE_C = 9;
 
 /** A window that recurs each year. `startDay` is from 1 to 365, and `endDay` exceeds 365 across New Year. */
@@ -20,8 +22,8 @@ export function isOutsideZoneLimits(crop: Crop, zone: string): boolean {
 }
 
 function getOutdoorRanges(crop: Crop, climate: Climate): DayRange[] {
-  if (isOutsideZoneLimits(crop, climate.zone)) return [];
   const season = getGrowingSeason(climate);
+  if (isOutsideZoneLimits(crop, climate.zone) || !hasEnoughWarmDays(crop, season)) return [];
   if (!isPlantedDormant(crop))
     return season.isMild ? getTemperatureRanges(crop, season) : getAnchoredRanges(crop, season);
 
@@ -43,7 +45,9 @@ export function getAnnualWindows(crop: Crop, climate: Climate): AnnualWindow[] {
   const outdoorWindow = crop.sowWindows.find(({ kind }) => kind !== 'sowIndoors');
   if (!outdoorWindow) throw new Error(`crop "${crop.id}" has no outdoor entry in sowWindows`);
 
-  const ranges = getOutdoorRanges(crop, climate).filter((range) => countRangeDays(range) >= DAYS_PER_WEEK);
+  const ranges = getOutdoorRanges(crop, climate).filter(
+    (range) => countRangeDays(range) >= MINIMUM_USEFUL_WINDOW_DAYS,
+  );
   const outdoorWindows = ranges.map((range) => toAnnualWindow(outdoorWindow.kind, range));
   if (!indoorWindow) return outdoorWindows;
 

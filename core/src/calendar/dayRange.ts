@@ -1,8 +1,6 @@
-import { DAYS_PER_YEAR } from '../climate/frostDates';
+import { DAYS_PER_YEAR, MONTHS_PER_YEAR } from '../dates/durations';
 import type { LocalDate } from '../dates/localDate';
 
-export const DAYS_PER_WEEK = 7;
-export const MONTHS_PER_YEAR = 12;
 export const MEAN_DAYS_PER_MONTH = DAYS_PER_YEAR / MONTHS_PER_YEAR;
 
 const MONTH_LENGTHS = [31, 28, 31, 30, 31, 30, 31, 31, 30, 31, 30, 31];

@@ -1,20 +1,28 @@
-import { countGrowingDays, DAYS_PER_YEAR, getDayOfYear } from '../climate/frostDates';
-import type { Climate, MonthlyNormals } from '../contracts/climate';
-import { getDayIndex, MONTHS_PER_YEAR, type DayRange } from './dayRange';
+import { getHemisphere } from '../climate/climate';
+import { countGrowingDays, getDayOfYear, MIDWINTER_DATES } from '../climate/frostDates';
+import type { Climate } from '../contracts/climate';
+import { DAYS_PER_YEAR } from '../dates/durations';
+import { findWarmRange, getTemperature, interpolateDailyTemperatures } from './dailyTemperatures';
+import type { DayRange } from './dayRange';
 
 /** Below this daily mean, most crops barely grow. */
 const GROWTH_THRESHOLD_C = 10;
 /** From this daily mean, summer limits planting more than frost does. */
 const HOT_SUMMER_THRESHOLD_C = 31;
-/** The nominal spring and autumn of a mild climate, in days from its coldest day. */
+/** The nominal spring and autumn of a mild climate, in days from midwinter. */
 const MILD_SPRING_OFFSET_DAYS = 45;
 const MILD_AUTUMN_OFFSET_DAYS = 290;
+/** The usual value of the normal daily minimum on a frost date. */
+const TYPICAL_FROST_DATE_MINIMUM_C = 4.5;
+/** The fraction of a difference in night temperature that carries over to the daily mean. */
+const NIGHT_WEIGHT = 0.75;
 
 export interface GrowingSeason {
-  /** The normal daily mean temperature by day index. */
+  /** The daily mean temperature by day index. */
   dailyMeansC: number[];
   coldestMeanC: number;
   warmestMeanC: number;
+  midwinterDay: number;
   /** Null in a frost-free climate. */
   frostFreeRange: DayRange | null;
   /** True where there is no frost, crops grow all winter, or summer is very hot. */
@@ -23,54 +31,53 @@ export interface GrowingSeason {
   anchorRange: DayRange;
 }
 
-export function getMeanTemperature(dailyMeansC: number[], day: number): number {
-  return dailyMeansC[getDayIndex(day)] ?? NaN;
-}
-
-/** Returns the first to the last day of `range` with a mean of at least `minimumC`, or null if there is none. */
-export function findWarmRange(dailyMeansC: number[], range: DayRange, minimumC: number): DayRange | null {
-  let { startDay, endDay } = range;
-  while (startDay <= endDay && getMeanTemperature(dailyMeansC, startDay) < minimumC) startDay++;
-  while (endDay > startDay && getMeanTemperature(dailyMeansC, endDay) < minimumC) endDay--;
-  return startDay <= endDay ? { startDay, endDay } : null;
-}
-
-/** Interpolates linearly between the middles of adjacent months. */
-function interpolateDailyMeans({ minC, maxC }: MonthlyNormals): number[] {
-  const monthlyMeansC = minC.map((minimumC, monthIndex) => (minimumC + (maxC[monthIndex] ?? NaN)) / 2);
-  return Array.from({ length: DAYS_PER_YEAR }, (_, dayIndex) => {
-    const monthPosition = (dayIndex * MONTHS_PER_YEAR) / DAYS_PER_YEAR - 0.5;
-    const monthIndex = Math.floor(monthPosition);
-    const previousC = monthlyMeansC.at(monthIndex) ?? NaN;
-    const nextC = monthlyMeansC[(monthIndex + 1) % MONTHS_PER_YEAR] ?? NaN;
-    return previousC + (nextC - previousC) * (monthPosition - monthIndex);
-  });
-}
-
 function getFrostFreeRange(climate: Climate): DayRange | null {
   if (climate.lastFrostDate === null || climate.firstFrostDate === null) return null;
   const startDay = getDayOfYear(climate.lastFrostDate);
   return { startDay, endDay: startDay + countGrowingDays(climate) };
 }
 
+function getMidwinterDay({ lat }: Climate): number {
+  return getDayOfYear(MIDWINTER_DATES[getHemisphere(lat)]);
+}
+
+/**
+ * A last frost that is late for the normals implies a cold spring, and an early first frost a cold autumn.
+ * The correction fades towards midwinter and midsummer. It lets an edited frost date move every window.
+ */
+function correctForFrostDates(dailyMeansC: number[], climate: Climate, frostFreeRange: DayRange): number[] {
+  const dailyMinimaC = interpolateDailyTemperatures(climate.monthlyNormals.minC);
+  const midwinterDay = getMidwinterDay(climate);
+  return dailyMeansC.map((meanC, dayIndex) => {
+    const springWeight = Math.sin((2 * Math.PI * (dayIndex + 1 - midwinterDay)) / DAYS_PER_YEAR);
+    const frostDay = springWeight > 0 ? frostFreeRange.startDay : frostFreeRange.endDay;
+    const nightDifferenceC = TYPICAL_FROST_DATE_MINIMUM_C - getTemperature(dailyMinimaC, frostDay);
+    return meanC + Math.abs(springWeight) * NIGHT_WEIGHT * nightDifferenceC;
+  });
+}
+
 function calculateGrowingSeason(climate: Climate): GrowingSeason {
-  const dailyMeansC = interpolateDailyMeans(climate.monthlyNormals);
-  const coldestMeanC = Math.min(...dailyMeansC);
-  const warmestMeanC = Math.max(...dailyMeansC);
+  const { minC, maxC } = climate.monthlyNormals;
+  const normalMeansC = interpolateDailyTemperatures(
+    minC.map((minimumC, monthIndex) => (minimumC + (maxC[monthIndex] ?? NaN)) / 2),
+  );
+  const coldestMeanC = Math.min(...normalMeansC);
+  const warmestMeanC = Math.max(...normalMeansC);
+  const midwinterDay = getMidwinterDay(climate);
   const frostFreeRange = getFrostFreeRange(climate);
-  const season = { dailyMeansC, coldestMeanC, warmestMeanC, frostFreeRange };
+  const season = { coldestMeanC, warmestMeanC, midwinterDay, frostFreeRange };
 
   if (frostFreeRange && coldestMeanC < GROWTH_THRESHOLD_C && warmestMeanC < HOT_SUMMER_THRESHOLD_C) {
+    const dailyMeansC = correctForFrostDates(normalMeansC, climate, frostFreeRange);
     // Near the sea, frosts end long before growth starts, and return long after it stops.
     const anchorRange = findWarmRange(dailyMeansC, frostFreeRange, GROWTH_THRESHOLD_C) ?? frostFreeRange;
-    return { ...season, isMild: false, anchorRange };
+    return { ...season, dailyMeansC, isMild: false, anchorRange };
   }
-  const coldestDay = dailyMeansC.indexOf(coldestMeanC) + 1;
   const anchorRange = {
-    startDay: coldestDay + MILD_SPRING_OFFSET_DAYS,
-    endDay: coldestDay + MILD_AUTUMN_OFFSET_DAYS,
+    startDay: midwinterDay + MILD_SPRING_OFFSET_DAYS,
+    endDay: midwinterDay + MILD_AUTUMN_OFFSET_DAYS,
   };
-  return { ...season, isMild: true, anchorRange };
+  return { ...season, dailyMeansC: normalMeansC, isMild: true, anchorRange };
 }
 
 const seasonByClimate = new WeakMap<Climate, GrowingSeason>();

@@ -4,7 +4,7 @@ import { searchCrops } from '../catalogue/searchCrops';
 import type { Climate } from '../contracts/climate';
 import { getMonth, getYear, toLocalDate, type DateRange, type LocalDate } from '../dates/localDate';
 import { recommendCrops } from '../journey/recommendCrops';
-import { MONTHS_PER_YEAR } from './dayRange';
+import { MONTHS_PER_YEAR } from '../dates/durations';
 import { compareStartDates, getPlantingWindows, type PlantingWindow } from './plantingWindows';
 
 export interface CalendarEntry {

@@ -1,4 +1,4 @@
-import { MONTHS_PER_YEAR } from '../calendar/dayRange';
+import { MONTHS_PER_YEAR } from '../dates/durations';
 import { getHemisphere, shiftMonthForHemisphere } from '../climate/climate';
 import type { Climate } from '../contracts/climate';
 import pests from './data/pests.json' with { type: 'json' };

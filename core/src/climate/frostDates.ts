@@ -1,11 +1,11 @@
 import type { Climate } from '../contracts/climate';
+import { DAYS_PER_YEAR } from '../dates/durations';
 import { addLocalDays, countDaysBetween } from '../dates/localDate';
 import { getHemisphere, type Hemisphere } from './climate';
 import { ZONES } from './zones';
 
 export type FrostDates = Pick<Climate, 'lastFrostDate' | 'firstFrostDate'>;
 
-export const DAYS_PER_YEAR = 365;
 export const FROST_FREE: FrostDates = { lastFrostDate: null, firstFrostDate: null };
 export const MIDWINTER_DATES: Record<Hemisphere, string> = { north: '01-15', south: '07-16' };
 

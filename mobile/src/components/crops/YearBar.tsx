@@ -1,7 +1,8 @@
 import { getAnnualWindows, splitAtNewYear } from '@plotling/core/calendar/annualWindows';
 import { countRangeDays, MEAN_DAYS_PER_MONTH } from '@plotling/core/calendar/dayRange';
 import { getCrop } from '@plotling/core/catalogue/crops';
-import { DAYS_PER_YEAR, getDayOfYear } from '@plotling/core/climate/frostDates';
+import { getDayOfYear } from '@plotling/core/climate/frostDates';
+import { DAYS_PER_YEAR } from '@plotling/core/dates/durations';
 import { useMemo, type ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { useClimate } from '../../api/snapshot';

@@ -1,9 +1,5 @@
-import {
-  countGrowingDays,
-  DAYS_PER_YEAR,
-  getDayOfYear,
-  type FrostDates,
-} from '@plotling/core/climate/frostDates';
+import { countGrowingDays, getDayOfYear, type FrostDates } from '@plotling/core/climate/frostDates';
+import { DAYS_PER_YEAR } from '@plotling/core/dates/durations';
 import type { MonthlyNormals } from '@plotling/core/contracts/climate';
 import { formatMonth } from '@plotling/core/dates/formatDate';
 import { convertTemperature, formatTemperature, type UnitSystem } from '@plotling/core/units/units';

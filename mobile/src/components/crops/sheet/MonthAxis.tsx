@@ -1,4 +1,4 @@
-import { MONTHS_PER_YEAR } from '@plotling/core/calendar/dayRange';
+import { MONTHS_PER_YEAR } from '@plotling/core/dates/durations';
 import { formatMonth } from '@plotling/core/dates/formatDate';
 import type { ReactElement } from 'react';
 import { Row } from '../../ui/Row';

@@ -1,4 +1,5 @@
-import { DAYS_PER_WEEK, MEAN_DAYS_PER_MONTH } from '@plotling/core/calendar/dayRange';
+import { MEAN_DAYS_PER_MONTH } from '@plotling/core/calendar/dayRange';
+import { DAYS_PER_WEEK } from '@plotling/core/dates/durations';
 import type { Crop } from '@plotling/core/catalogue/cropSchema';
 import {
   convertTemperature,
