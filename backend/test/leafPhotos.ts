@@ -1,13 +1,11 @@
 import sharp from 'sharp';
 
-const SOIL_COLOR = '#4A3526';
+const BACKGROUND_COLOR = '#E9E4D8';
 const LEAF_COLORS = { green: ['#6FAE4A', '#2F6B2C'], yellow: ['#E3D24A', '#B9A62E'] };
 const LEAF_TRANSFORMS = [
-  'translate(400 620) rotate(-70) scale(0.95)',
-  'translate(400 620) rotate(68)',
-  'translate(380 450) rotate(-42) scale(1.05)',
-  'translate(420 450) rotate(46) scale(1.05)',
-  'translate(385 590) rotate(4) scale(1.4)',
+  'translate(400 500) rotate(-55) scale(0.85)',
+  'translate(400 500) rotate(55) scale(0.85)',
+  'translate(400 480) scale(1.1)',
 ];
 const HOLES = [
   [-45, -80],
@@ -27,12 +25,12 @@ function drawLeaf(hasHoles: boolean) {
     const length = 105 - y / 4;
     return `M0 ${-y}q${length / 2} -20 ${length} -75M0 ${-y}q${-length / 2} -20 ${-length} -75`;
   });
-  const holes = HOLES.map(([x, y]) => `<circle cx="${x}" cy="${y}" r="11" fill="${SOIL_COLOR}"/>`);
-  return `<path d="M0 0C-150 -40 -150 -260 0 -400C150 -260 150 -40 0 0" fill="url(#blade)" stroke="#244F22" stroke-width="2"/>
-    <path d="M0 200V-380${veins.join('')}" fill="none" stroke="#A9CF7C" stroke-width="2.5"/>${hasHoles ? holes.join('') : ''}`;
+  const holes = HOLES.map(([x, y]) => `<circle cx="${x}" cy="${y}" r="11" fill="${BACKGROUND_COLOR}"/>`);
+  return `<path d="M0 0C-150 -40 -150 -260 0 -400C150 -260 150 -40 0 0" fill="url(#blade)"/>
+    <path d="M0 60V-380${veins.join('')}" fill="none" stroke="#A9CF7C" stroke-width="2.5"/>${hasHoles ? holes.join('') : ''}`;
 }
 
-/** Returns a synthetic 4:3 JPEG of leaves above soil. `blurSigma` is in pixels. */
+/** Returns a synthetic 4:3 JPEG of leaves on a pale background. `blurSigma` is in pixels. */
 export function createLeafPhoto({
   width = 800,
   isYellow = false,
@@ -43,7 +41,7 @@ export function createLeafPhoto({
   const [lightColor, darkColor] = LEAF_COLORS[isYellow ? 'yellow' : 'green'];
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${width * 0.75}" viewBox="0 0 800 600">
     <linearGradient id="blade"><stop stop-color="${lightColor}"/><stop offset="1" stop-color="${darkColor}"/></linearGradient>
-    <rect width="800" height="600" fill="${SOIL_COLOR}"/>
+    <rect width="800" height="600" fill="${BACKGROUND_COLOR}"/>
     ${LEAF_TRANSFORMS.map((transform) => `<g transform="${transform}">${drawLeaf(hasHoles)}</g>`).join('')}
   </svg>`;
   return sharp(Buffer.from(svg))

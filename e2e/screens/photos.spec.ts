@@ -5,7 +5,13 @@ import { openBed, openPlant } from '../support/gardenScenarios';
 import { chooseLeafPhoto, getScoreRing, openWeeklyPhoto, test } from '../support/photoActions';
 import { waitUntilSheetsClose } from '../support/plannerActions';
 
-const SCORE_BY_DATE = { '2027-04-13': 72, '2027-04-20': 80, '2027-04-27': 76, '2027-05-04': 82 };
+const SCORE_BY_DATE = {
+  '2027-04-06': 68,
+  '2027-04-13': 72,
+  '2027-04-20': 80,
+  '2027-04-27': 76,
+  '2027-05-04': 82,
+};
 const FINDINGS = [
   { code: 'bacterial-spot', confidence: 0.82 },
   { code: 'yellowing', confidence: 0.5 },

@@ -20,7 +20,7 @@ export const test = baseTest.extend({
       const user = await backend.createUser({ tier });
       const { plants } = await createBed(user, {
         cropIds: ['pepper', ...otherCropIds],
-        plantedOn: '2027-04-10',
+        plantedOn: '2027-04-01',
       });
       for (const [date, score] of Object.entries(scoreByDate)) {
         stubAnalysis(async () => buildAnalysis({ score }));

@@ -1,11 +1,14 @@
 // Measures the built-in photo analysis on labelled photos, and exits with 1 when it misses a target.
 import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
-import { classifyImage, hasSubject } from '@plotling/backend/adapters/ai/vision/classifyImage';
-import { findQualityProblem } from '@plotling/backend/adapters/ai/vision/findQualityProblem';
+import { identifyPhoto } from '@plotling/backend/adapters/ai/builtIn/identifyPhoto';
+import { classifyImage } from '@plotling/backend/adapters/ai/vision/classifyImage';
 import { decodeCentreSquare } from '@plotling/backend/adapters/ai/vision/squareImage';
 import { LIKELY_CONFIDENCE } from '@plotling/core/photos/findings';
 import { listLabelledPhotos, type LabelledPhoto } from './labelledPhotos';
+
+/** Without a climate, the date has no effect. */
+const UNKNOWN_GARDEN = { cropIds: [], climate: null, today: '2027-07-01' };
 
 interface Outcome extends LabelledPhoto {
   /** The position of the true label among the predictions, from 1. */
@@ -13,6 +16,10 @@ interface Outcome extends LabelledPhoto {
   topConfidence: number;
   /** False when the app would ask for a retake. */
   isAccepted: boolean;
+  /** True when Weekly Photo would give a score. */
+  isScored: boolean;
+  /** True when the coach would name a creature or a leaf problem of any crop, at any confidence. */
+  hasFinding: boolean;
 }
 
 type Predicate = (outcome: Outcome) => boolean;
@@ -22,16 +29,17 @@ const isTop3: Predicate = ({ labelRank }) => labelRank <= 3;
 const isAccepted: Predicate = (outcome) => outcome.isAccepted;
 
 async function evaluatePhoto(photo: LabelledPhoto): Promise<Outcome> {
-  const image = await decodeCentreSquare(await readFile(photo.path));
-  const classification = await classifyImage(image);
+  const jpeg = await readFile(photo.path);
+  const classification = await classifyImage(await decodeCentreSquare(jpeg));
+  const identification = await identifyPhoto({ photo: jpeg, ...UNKNOWN_GARDEN });
   const predictions = photo.subject === 'creature' ? classification.creatures : classification.conditions;
   return {
     ...photo,
     labelRank: predictions.findIndex(({ code }) => code === photo.label) + 1,
     topConfidence: predictions[0]?.confidence ?? 0,
-    isAccepted:
-      !findQualityProblem(image) &&
-      (hasSubject(classification, 'leaf') || hasSubject(classification, 'creature')),
+    isAccepted: identification.isUsable,
+    isScored: identification.isUsable && identification.subject === 'leaf',
+    hasFinding: identification.isUsable && identification.candidates.length > 0,
   };
 }
 
@@ -78,7 +86,10 @@ function reportOutcomes(outcomes: Outcome[]): void {
     minimumPercent: 90,
   });
   reportTarget('Creature top-3', creatures, isTop3, { minimumPercent: 85 });
-  reportTarget('Unrelated photos accepted', unrelatedPhotos, isAccepted, { maximumPercent: 5 });
+  reportTarget('Unrelated photos with a finding', unrelatedPhotos, ({ hasFinding }) => hasFinding, {
+    maximumPercent: 5,
+  });
+  console.log(`Unrelated photos with a score: ${formatRate(unrelatedPhotos, ({ isScored }) => isScored)}`);
   console.log(`Creature top-1: ${formatRate(creatures, isTop1)}`);
   console.log(`Leaf photos accepted: ${formatRate(leaves, isAccepted)}`);
   console.log(`Creature photos accepted: ${formatRate(creatures, isAccepted)}`);

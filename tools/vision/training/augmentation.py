@@ -51,3 +51,10 @@ def apply_cutmix(images: torch.Tensor, subjects: torch.Tensor) -> tuple[torch.Te
     rows, columns = slice(top, top + patch_size), slice(left, left + patch_size)
     images[:, :, rows, columns] = images[source_indexes, :, rows, columns]
     return source_indexes, (patch_size / size) ** 2
+
+
+def shuffle_channels(images: torch.Tensor, is_selected: torch.Tensor) -> torch.Tensor:
+    """Permutes the colour channels of the selected images, in place."""
+    for index in is_selected.nonzero().flatten():
+        images[index] = images[index, torch.randperm(3)]
+    return images

@@ -48,6 +48,9 @@ class PlantNetwork(nn.Module):
         self.backbone = nn.Sequential(*layers)
         self.heads = nn.ModuleList(nn.Linear(EMBEDDING_SIZE, len(labels)) for labels in LABELS_BY_HEAD.values())
 
+    def embed_images(self, images: torch.Tensor) -> torch.Tensor:
+        return self.backbone((images - 0.45) * 4)
+
     def forward(self, images: torch.Tensor) -> tuple[torch.Tensor, ...]:
-        embedding = self.backbone((images - 0.45) * 4)
+        embedding = self.embed_images(images)
         return tuple(head(embedding) for head in self.heads)

@@ -9,19 +9,21 @@ from pathlib import Path
 import torch
 from torch.nn import functional
 
-from augmentation import apply_cutmix, crop_randomly, jitter_colours
-from labels import LABELS_BY_HEAD, NO_LABEL
+from augmentation import apply_cutmix, crop_randomly, jitter_colours, shuffle_channels
+from labels import LABELS_BY_HEAD, NO_LABEL, SUBJECTS
 from muon import Muon
 from network import PlantNetwork
 from photos import Photo, list_photos, load_centre_squares, load_stretched_images
 
 BATCH_SIZE = 128
-INFERENCE_SIZE = 160
+INFERENCE_SIZE = 128
 EPOCH_SHARE_BY_IMAGE_SIZE = {64: 0.4, 96: 0.35, 128: 0.25}
 WARM_UP_SHARE = 0.05
 CUTMIX_PROBABILITY = 0.4
 COMMON_GARDEN_PESTS = ["aphid", "caterpillar", "slug", "spider-mite"]
 COMMON_GARDEN_PEST_WEIGHT = 1.5
+UNRELATED_VIEW_COUNT = 16
+FINE_TUNING_STEP_COUNT = 800
 
 
 def get_sampling_weights(photos: list[Photo]) -> torch.Tensor:
@@ -81,6 +83,39 @@ def train_network(photos: list[Photo], epoch_count: int) -> PlantNetwork:
 
 
 @torch.no_grad()
+def embed_views(network: PlantNetwork, photos: list[Photo]) -> tuple[torch.Tensor, torch.Tensor]:
+    """Returns the embeddings and labels of one augmented view of each photo, and of several of each unrelated photo."""
+    images, aspect_ratios = load_stretched_images(photos, INFERENCE_SIZE * 3 // 2)
+    labels = torch.tensor([photo.label_indexes for photo in photos])
+    is_unrelated = labels[:, 0] == SUBJECTS.index("other")
+    view_indexes = torch.repeat_interleave(torch.where(is_unrelated, UNRELATED_VIEW_COUNT, 1))
+    embeddings = []
+    for indexes in view_indexes.split(BATCH_SIZE):
+        batch = jitter_colours(crop_randomly(images[indexes], aspect_ratios[indexes], INFERENCE_SIZE))
+        batch = shuffle_channels(batch, is_unrelated[indexes] & (torch.rand(len(indexes)) < 0.5))
+        embeddings.append(network.embed_images(batch.contiguous(memory_format=torch.channels_last)))
+    return torch.cat(embeddings), labels[view_indexes]
+
+
+def fine_tune_heads(network: PlantNetwork, photos: list[Photo]) -> None:
+    """Refits the heads on the frozen backbone, without class balancing and with more unrelated photos."""
+    embeddings, labels = embed_views(network, photos)
+    optimizer = torch.optim.AdamW(network.heads.parameters(), lr=0.002, weight_decay=0.01)
+    scheduler = torch.optim.lr_scheduler.LinearLR(optimizer, 1, 0, FINE_TUNING_STEP_COUNT)
+    for indexes in torch.randint(len(labels), (FINE_TUNING_STEP_COUNT, BATCH_SIZE)):
+        optimizer.zero_grad()
+        calculate_loss(tuple(head(embeddings[indexes]) for head in network.heads), labels[indexes]).backward()
+        optimizer.step()
+        scheduler.step()
+
+
+def load_network(checkpoint_path: Path) -> PlantNetwork:
+    network = PlantNetwork().to(memory_format=torch.channels_last)
+    network.load_state_dict(torch.load(checkpoint_path))
+    return network.eval()
+
+
+@torch.no_grad()
 def calibrate_heads(network: PlantNetwork, holdout_photos: list[Photo]) -> None:
     """Divides each head's weights by the temperature that minimises its holdout cross-entropy."""
     head_logits = network(load_centre_squares(holdout_photos, INFERENCE_SIZE))
@@ -113,14 +148,20 @@ def main() -> None:
     parser.add_argument("photo_directory", type=Path, help="holds <dataset>/train/<class>/")
     parser.add_argument("output_directory", type=Path)
     parser.add_argument("--epochs", type=int, default=140)
+    parser.add_argument("--checkpoint", type=Path, help="the checkpoint.pt of an earlier run; only the heads are then trained")
     parser.add_argument("--exclude", action="append", default=[], metavar="DATASET")
     arguments = parser.parse_args()
 
     torch.manual_seed(0)
     arguments.output_directory.mkdir(parents=True, exist_ok=True)
     photos = list_photos(arguments.photo_directory, arguments.exclude)
-    network = train_network([photo for photo in photos if not photo.is_holdout], arguments.epochs)
+    training_photos = [photo for photo in photos if not photo.is_holdout]
+    network = load_network(arguments.checkpoint) if arguments.checkpoint else train_network(training_photos, arguments.epochs)
     torch.save(network.state_dict(), arguments.output_directory / "checkpoint.pt")
+
+    # Seeding again makes the fine-tuning the same with and without --checkpoint.
+    torch.manual_seed(0)
+    fine_tune_heads(network, training_photos)
     calibrate_heads(network, [photo for photo in photos if photo.is_holdout])
     export_network(network, arguments.output_directory)
 

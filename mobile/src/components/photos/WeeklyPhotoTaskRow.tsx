@@ -21,11 +21,11 @@ export function WeeklyPhotoTaskRow({ plant }: { plant: Plant }): ReactElement {
     };
   });
   const position = t('tasks.position', { row: plant.cellY + 1, column: plant.cellX + 1 });
+  const award = t('common:xpAward', { amount: XP_AWARDS.weeklyPhoto });
   return (
     <ListRow
       title={getCrop(plant.cropId).name}
-      subtitle={joinDetails(bedName, isCropRepeated && position)}
-      value={t('common:xpAward', { amount: XP_AWARDS.weeklyPhoto })}
+      subtitle={joinDetails(bedName, isCropRepeated ? position : award)}
       leading={<CropTile cropId={plant.cropId} size={sizes.tile} />}
       onPress={() => navigation.navigate('WeeklyPhoto', { plantId: plant.id })}
     />

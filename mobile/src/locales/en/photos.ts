@@ -9,7 +9,7 @@ export const photos = {
     lastPhoto: 'Last photo · {{date}}',
     close: 'Get close, so a few leaves fill the frame.',
     light: 'Use daylight, with the sun behind you.',
-    angle: 'Keep the same spot and distance each week.',
+    angle: 'Stand in the same spot each week.',
   },
   transfer: {
     photo: 'Your new photo',
@@ -18,13 +18,13 @@ export const photos = {
     analysing: 'Looking at the leaves',
     canLeave: 'You can leave this screen. The score will appear with your plant.',
     saved: 'Your photo is saved',
-    willRetry: "We'll send it and score it as soon as we can.",
+    willRetry: "We'll score it as soon as we can.",
   },
   retake: {
     dark: { title: 'A little too dark', message: 'Try again in daylight, with the sun behind you.' },
     blurred: {
       title: 'A little too blurred',
-      message: 'Tap a leaf to focus, hold the phone still and try again.',
+      message: 'Tap a leaf to focus, and hold the phone still.',
     },
     unrelated: {
       title: "We can't make out the leaves",
@@ -75,7 +75,7 @@ export const photos = {
   tasks: {
     title: 'Weekly photos',
     progress: '{{doneCount}} of {{totalCount}} done',
-    position: 'row {{row}}, column {{column}}',
+    position: 'row\u00A0{{row}}, column\u00A0{{column}}',
     allDone: "That's every plant for this week.",
   },
 } as const;

@@ -5,8 +5,8 @@ import { CHANNEL_COUNT, resizeSquare, type SquareImage } from './squareImage';
 
 // These values are tuned on the holdout. See docs/photo-analysis.md.
 const INPUT_SIDE_PIXELS = 128;
-const MINIMUM_SUBJECT_CONFIDENCE = 0.9;
-const CONDITION_TEMPERATURE = 1.4;
+const MINIMUM_SUBJECT_CONFIDENCE = 0.8;
+const CONDITION_TEMPERATURE = 1.1;
 
 const VIEW_COUNT = 2;
 
