@@ -47,9 +47,11 @@ export function createFakeServices(overrides = {}) {
       shareText: jest.fn(async () => {}),
       shareViewImage: jest.fn(async () => {}),
       shareFile: jest.fn(async () => {}),
+      deleteSharedFiles: jest.fn(),
     },
     createBilling,
     playHaptic: jest.fn(),
+    setSystemAppearance: jest.fn(),
     DatePicker: FakeDatePicker,
     ...overrides,
   };

@@ -7,7 +7,7 @@ import MockAdapter from 'axios-mock-adapter';
 import { View } from 'react-native';
 import { AccountProvider } from '../src/components/providers/AccountProvider';
 import { AppProviders } from '../src/components/providers/AppProviders';
-import { createRuntime } from '../src/store/runtime';
+import { getRuntime } from '../src/store/runtime';
 import { createFakeServices, createTokenStorage } from './fakeServices';
 
 const Stack = createNativeStackNavigator();
@@ -21,7 +21,7 @@ afterEach(() => {
 
 function renderWithProviders(element, serviceOverrides) {
   const services = createFakeServices(serviceOverrides);
-  const runtime = createRuntime(services);
+  const runtime = getRuntime(services);
   const onNavigate = jest.fn();
   render(
     <AppProviders runtime={runtime}>

@@ -22,6 +22,7 @@ const services: DeviceServices = {
   sharing: browserSharing,
   createBilling: createFakeBilling,
   playHaptic: () => undefined,
+  setSystemAppearance: () => undefined,
   DatePicker: BrowserDatePicker,
 };
 

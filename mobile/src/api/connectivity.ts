@@ -18,7 +18,11 @@ export function monitorConnectivity(apiUrl: string): void {
   );
 
   focusManager.setEventListener((setFocused) => {
-    const subscription = AppState.addEventListener('change', (status) => setFocused(status === 'active'));
+    const subscription = AppState.addEventListener('change', (status) => {
+      setFocused(status === 'active');
+      // iOS delivers no network change to a suspended app.
+      if (status === 'active') void NetInfo.refresh();
+    });
     return () => subscription.remove();
   });
 }

@@ -1,8 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import {
   persistQueryClientRestore,
+  persistQueryClientSave,
   persistQueryClientSubscribe,
   type PersistedClient,
+  type PersistQueryClientOptions,
 } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
 import type { KeyValueStorage } from '../store/storage';
@@ -62,22 +64,30 @@ function serialiseCache(cache: PersistedClient): string {
   return JSON.stringify({ ...cache, clientState: { mutations: [], queries } });
 }
 
-/** Restores the cache from `storage` and saves later changes. Returns a function that stops saving. */
+function createPersistOptions(queryClient: QueryClient, storage: KeyValueStorage): PersistQueryClientOptions {
+  return {
+    queryClient,
+    buster: CACHE_FORMAT_VERSION,
+    maxAge: Infinity,
+    persister: createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serialiseCache }),
+    dehydrateOptions: {
+      shouldDehydrateQuery: (query) => query.meta !== undefined && query.state.data !== undefined,
+    },
+  };
+}
+
+/** Saves the cache at once. Each persister has its own throttle, so a new one does not wait. */
+export function saveQueryCache(queryClient: QueryClient, storage: KeyValueStorage): Promise<void> {
+  return persistQueryClientSave(createPersistOptions(queryClient, storage));
+}
+
+/** Restores the cache from `storage`, and saves later changes at most once a second. Returns a function that stops saving. */
 export async function persistQueryCache(
   queryClient: QueryClient,
   storage: KeyValueStorage,
 ): Promise<() => void> {
-  const options = {
-    queryClient,
-    buster: CACHE_FORMAT_VERSION,
-    persister: createAsyncStoragePersister({ storage, key: 'queryCache', serialize: serialiseCache }),
-  };
+  const options = createPersistOptions(queryClient, storage);
   // The library deletes an unreadable cache and then rejects. The app continues with an empty one.
-  await persistQueryClientRestore({ ...options, maxAge: Infinity }).catch(() => undefined);
-  return persistQueryClientSubscribe({
-    ...options,
-    dehydrateOptions: {
-      shouldDehydrateQuery: (query) => query.meta !== undefined && query.state.data !== undefined,
-    },
-  });
+  await persistQueryClientRestore(options).catch(() => undefined);
+  return persistQueryClientSubscribe(options);
 }

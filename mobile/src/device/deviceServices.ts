@@ -19,6 +19,13 @@ export interface TokenStorage {
 
 export type HapticEffect = 'selection' | 'pickUp' | 'drop' | 'success' | 'warning';
 
+/** The look of what the system draws: pickers, dialogs, scroll indicators and the window behind the screens. */
+export interface SystemAppearance {
+  /** `unspecified` follows the phone's setting. */
+  colorScheme: 'light' | 'dark' | 'unspecified';
+  backgroundColor: string;
+}
+
 export interface DatePickerProps {
   value: LocalDate;
   minimumDate?: LocalDate;
@@ -42,6 +49,7 @@ export interface DeviceServices {
   sharing: SharingService;
   createBilling: BillingFactory;
   playHaptic: (effect: HapticEffect) => void;
+  setSystemAppearance: (appearance: SystemAppearance) => void;
   /** Mounted while the user is choosing a date. */
   DatePicker: ComponentType<DatePickerProps>;
 }

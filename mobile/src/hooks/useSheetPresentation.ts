@@ -1,4 +1,4 @@
-import { createContext, useCallback, useEffect, useId, type Dispatch } from 'react';
+import { createContext, useCallback, useEffect, useId, useLayoutEffect, type Dispatch } from 'react';
 import { useRequiredContext } from './useRequiredContext';
 
 interface SheetStack {
@@ -46,7 +46,8 @@ export function useSheetPresentation(isOpen: boolean): SheetPresentation {
   const isTopmost = openIds.at(-1) === sheetId;
   const endPresentation = useCallback(() => dispatch({ type: 'hidden', sheetId }), [dispatch, sheetId]);
 
-  useEffect(() => {
+  // A layout effect precedes every `presented` of the same commit, so a covered sheet is never presented.
+  useLayoutEffect(() => {
     if (!isOpen) return;
     dispatch({ type: 'opened', sheetId });
     return () => dispatch({ type: 'closed', sheetId });

@@ -7,8 +7,12 @@ export interface Toast {
   onUndo?: () => void;
 }
 
-export const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+/** Null hides the current toast. */
+type ShowToast = (toast: Toast | null) => void;
 
-export function useToast(): (toast: Toast) => void {
-  return useRequiredContext(ToastContext, 'ToastProvider');
+export const ShowToastContext = createContext<ShowToast | null>(null);
+export const CurrentToastContext = createContext<Toast | null>(null);
+
+export function useToast(): ShowToast {
+  return useRequiredContext(ShowToastContext, 'ToastProvider');
 }

@@ -1,4 +1,5 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { useMemo, type ReactElement } from 'react';
 import { AccountProvider } from '../components/providers/AccountProvider';
 import { useAppSelector } from '../hooks/useAppSelector';
@@ -20,7 +21,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     // The key discards one account's navigation state when another signs in.
-    <NavigationContainer key={userId} theme={navigationTheme}>
+    <NavigationContainer key={userId} theme={navigationTheme} onReady={hideSplashScreen}>
       {userId ? (
         <AccountProvider userId={userId}>
           <AccountNavigator />

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { Icon } from '../components/ui/Icon';
 import { Text } from '../components/ui/Text';
 import { Touchable } from '../components/ui/Touchable';
@@ -19,12 +19,22 @@ const TAB_ICONS = {
   Progress: 'trophy',
 } as const;
 
+/** VoiceOver announces "tab, 1 of 5" only inside `tabbar`, a role that Android rejects. */
+const ROLE_PROPS = Platform.select<ViewProps>({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
 
   return (
-    <View role="tablist" style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.sm) }]}>
+    <View
+      {...ROLE_PROPS}
+      collapsable={false}
+      style={[styles.bar, { marginBottom: Math.max(insets.bottom, spacing.sm) }]}
+    >
       {state.routes.map((route, index) => {
         const name = route.name as keyof TabRoutes;
         const isSelected = index === state.index;

@@ -1,6 +1,6 @@
 import type { Snapshot } from '@plotling/core/contracts/snapshot';
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
-import { createQueryClient, persistQueryCache } from '../api/queryClient';
+import { createQueryClient, persistQueryCache, saveQueryCache } from '../api/queryClient';
 import { SNAPSHOT_QUERY_KEY } from '../api/snapshotQuery';
 import { INITIAL_ACCOUNT_STATE, updateAccountState } from './accountSlice';
 import { createAccountStorage, type AccountStorage } from './accountStorage';
@@ -57,13 +57,19 @@ export async function openAccount(runtime: Runtime, userId: string): Promise<Acc
   }
   flushQueues(onlineManager.isOnline());
 
+  function handleFocusChange(isFocused: boolean): void {
+    flushQueues(isFocused);
+    // Timers stop in the background, so a throttled save might never run.
+    if (!isFocused) void saveQueryCache(queryClient, storage);
+  }
+
   const cleanUps = [
     stopPersisting,
     writeQueue.stopSending,
     photoQueue.stopSending,
     mirrorSnapshot(queryClient, runtime.store),
     onlineManager.subscribe(flushQueues),
-    focusManager.subscribe(flushQueues),
+    focusManager.subscribe(handleFocusChange),
   ];
   return {
     userId,

@@ -1,7 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { AxiosInstance } from 'axios';
 import { createApiClient, type TokenSource } from '../api/apiClient';
-import { monitorConnectivity } from '../api/connectivity';
 import type { Billing } from '../device/billing';
 import type { DeviceServices } from '../device/deviceServices';
 import type { Appearance } from '../theme/theme';
@@ -20,7 +19,9 @@ export interface Runtime {
   billing: Billing;
 }
 
-export function createRuntime(services: DeviceServices): Runtime {
+const runtimeByServices = new WeakMap<DeviceServices, Runtime>();
+
+function createRuntime(services: DeviceServices): Runtime {
   const store = createStore();
   const session: TokenSource = {
     getTokens: () => store.getState().session.tokens,
@@ -33,13 +34,20 @@ export function createRuntime(services: DeviceServices): Runtime {
   return { services, store, session, apiClient, billing: services.createBilling(apiClient) };
 }
 
-/** Restores the session from the phone's storage. It waits for no request. */
-export async function startRuntime({ services, store }: Runtime): Promise<void> {
-  monitorConnectivity(services.apiUrl);
+/** The app and the background task share one runtime. Refresh tokens rotate, so two sessions would invalidate each other. */
+export function getRuntime(services: DeviceServices): Runtime {
+  const runtime = runtimeByServices.get(services) ?? createRuntime(services);
+  runtimeByServices.set(services, runtime);
+  return runtime;
+}
+
+/** Restores the session from the phone's storage, unless an earlier call has. It waits for no request. */
+export async function restoreSession({ services, store }: Runtime): Promise<void> {
   const [appearance, tokens] = await Promise.all([
     readJson<Appearance>(AsyncStorage, APPEARANCE_STORAGE_KEY),
     services.tokenStorage.readTokens(),
   ]);
+  if (store.getState().session.isRestored) return;
   if (appearance) store.dispatch(sessionSlice.actions.setAppearance(appearance));
   store.dispatch(sessionSlice.actions.setTokens(tokens));
 }

@@ -3,11 +3,11 @@ import { BED_ID, buildBed, buildCareLogInput, buildSnapshot, USER_ID } from '@pl
 import axios from 'axios';
 import MockAdapter from 'axios-mock-adapter';
 import { buildTokens, createFakeServices } from '../../test/fakeServices';
-import { createQueryClient } from '../api/queryClient';
+import { ALWAYS_PERSISTED, createQueryClient, persistQueryCache } from '../api/queryClient';
 import { SNAPSHOT_QUERY_KEY } from '../api/snapshotQuery';
 import { createAccountStorage } from './accountStorage';
 import { HISTORY_KEY_PREFIX } from './applyWriteToHistory';
-import { createRuntime } from './runtime';
+import { getRuntime } from './runtime';
 import { openWriteQueue } from './writeQueue';
 
 const api = new MockAdapter(axios);
@@ -17,7 +17,7 @@ let queryClient;
 let queue;
 
 async function startApp() {
-  runtime = createRuntime(createFakeServices());
+  runtime = getRuntime(createFakeServices());
   await runtime.session.setTokens(buildTokens());
   storage = createAccountStorage(USER_ID);
   queryClient = createQueryClient();
@@ -152,6 +152,19 @@ it('adds an acknowledged log to the cached history', async () => {
   await queue.flushEntries();
 
   expect(queryClient.getQueryData(queryKey).pages[0].records).toMatchObject([{ id: careLogId }]);
+});
+
+it('keeps an acknowledged log visible when the app is killed straight after the sync', async () => {
+  const queryFn = () => buildSnapshot({ beds: [buildBed()] });
+  await queryClient.fetchQuery({ queryKey: SNAPSHOT_QUERY_KEY, queryFn, meta: ALWAYS_PERSISTED });
+  api.onPost().reply(200);
+  await queueCareLog();
+  await queue.flushEntries();
+
+  await startApp();
+  await persistQueryCache(queryClient, storage);
+
+  expect(queryClient.getQueryData(SNAPSHOT_QUERY_KEY).beds[0].lastWateredOn).toBe('2027-05-11');
 });
 
 it('restores lastWateredOn when a log is undone after a refetch', async () => {

@@ -1,4 +1,5 @@
 import { replaceEqualDeep, type QueryClient } from '@tanstack/react-query';
+import { saveQueryCache } from '../api/queryClient';
 import { SNAPSHOT_QUERY_KEY } from '../api/snapshotQuery';
 import { updateAccountState } from './accountSlice';
 import type { LocalSnapshot } from './activitySummaries';
@@ -41,6 +42,8 @@ export function openWriteQueue(
     async sendEntry(entry) {
       await apiClient.request(getWriteRequest(entry));
       await cacheAcknowledgedWrite(queryClient, entry);
+      // The entry is about to leave the disk, so its effect must be there first.
+      await saveQueryCache(queryClient, storage);
     },
     onStateChange: (writeQueue) => store.dispatch(updateAccountState({ writeQueue })),
     onFlushed: () => void queryClient.invalidateQueries(),

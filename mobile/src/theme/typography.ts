@@ -1,5 +1,7 @@
 import type { TextStyle } from 'react-native';
 
+export const MAXIMUM_FONT_SCALE = 2;
+
 export const FONT_FAMILIES = {
   serif: 'Fraunces_600SemiBold',
   regular: 'NotoSans_400Regular',

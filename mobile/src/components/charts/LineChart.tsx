@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import Svg, { Line } from 'react-native-svg';
+import { StyleSheet, View } from 'react-native';
+import { Line } from 'react-native-svg';
 import { useTheme } from '../../theme/theme';
 import { Column } from '../ui/Column';
+import { ChartSurface } from './ChartSurface';
 import { LineChartAxes } from './LineChartAxes';
 import { findNearestX, getLineChartLayout, LINE_CHART_HEIGHT, type LineChartData } from './lineChartLayout';
 import { LineChartLegend } from './LineChartLegend';
@@ -27,23 +28,16 @@ export function LineChart({ accessibilityLabel, initialX, ...data }: LineChartPr
     layout.xValues.length === 1 ? layout.xValues[0] : layout.xValues.find((x) => x === tappedX);
   const hasSeveralSeries = data.series.length > 1;
 
-  function selectNearestX({ nativeEvent }: GestureResponderEvent): void {
-    setTappedX(findNearestX(layout, nativeEvent.locationX));
-  }
-
   return (
     <Column gap="sm">
-      <View
-        accessible
-        role="img"
-        aria-label={accessibilityLabel}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={selectNearestX}
-        style={styles.plot}
-      >
+      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.plot}>
         {width > 0 && (
-          <Svg width={width} height={LINE_CHART_HEIGHT} style={styles.drawing}>
+          <ChartSurface
+            accessibilityLabel={accessibilityLabel}
+            width={width}
+            height={LINE_CHART_HEIGHT}
+            onTap={({ x }) => setTappedX(findNearestX(layout, x))}
+          >
             <LineChartAxes data={data} layout={layout} />
             {selectedX !== undefined && (
               <Line
@@ -63,7 +57,7 @@ export function LineChart({ accessibilityLabel, initialX, ...data }: LineChartPr
                 selectedX={selectedX}
               />
             ))}
-          </Svg>
+          </ChartSurface>
         )}
       </View>
       {(hasSeveralSeries || selectedX !== undefined) && <LineChartLegend data={data} selectedX={selectedX} />}
@@ -71,8 +65,4 @@ export function LineChart({ accessibilityLabel, initialX, ...data }: LineChartPr
   );
 }
 
-const styles = StyleSheet.create({
-  // `box-only` makes `locationX` relative to the plot, not to the shape under the finger.
-  plot: { height: LINE_CHART_HEIGHT, pointerEvents: 'box-only' },
-  drawing: { position: 'absolute' },
-});
+const styles = StyleSheet.create({ plot: { height: LINE_CHART_HEIGHT, overflow: 'hidden' } });

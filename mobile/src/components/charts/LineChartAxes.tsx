@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { G, Line, Text as SvgText } from 'react-native-svg';
 import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/theme';
-import { FONT_FAMILIES, typography } from '../../theme/typography';
+import { FONT_FAMILIES } from '../../theme/typography';
 import { LINE_CHART_HEIGHT, type LineChartData, type LineChartLayout } from './lineChartLayout';
+import { useAxisLabelProps } from './useAxisLabelProps';
 
 /** The grid lines, the labels of both axes and the threshold. */
 export function LineChartAxes({
@@ -15,24 +16,20 @@ export function LineChartAxes({
 }): ReactElement {
   const { colors } = useTheme();
   const { left, right, scaleX, scaleY } = layout;
-  const label = {
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: typography.caption.fontSize,
-    fill: colors.textMuted,
-  };
+  const labelProps = useAxisLabelProps();
 
   return (
     <G>
       {layout.yTicks.map((y) => (
         <G key={y}>
           <Line x1={left} x2={right} y1={scaleY(y)} y2={scaleY(y)} stroke={colors.border} />
-          <SvgText {...label} x={left - spacing.sm} y={scaleY(y) + spacing.xs} textAnchor="end">
+          <SvgText {...labelProps} x={left - spacing.sm} y={scaleY(y) + spacing.xs} textAnchor="end">
             {data.formatY(y)}
           </SvgText>
         </G>
       ))}
       {layout.xTicks.map((x) => (
-        <SvgText {...label} key={x} x={scaleX(x)} y={LINE_CHART_HEIGHT - spacing.xs} textAnchor="middle">
+        <SvgText {...labelProps} key={x} x={scaleX(x)} y={LINE_CHART_HEIGHT - spacing.xs} textAnchor="middle">
           {data.formatX(x)}
         </SvgText>
       ))}
@@ -47,7 +44,7 @@ export function LineChartAxes({
             strokeDasharray={[spacing.xs, spacing.xs]}
           />
           <SvgText
-            {...label}
+            {...labelProps}
             fontFamily={FONT_FAMILIES.strong}
             fill={colors.harvest}
             x={left + spacing.lg}

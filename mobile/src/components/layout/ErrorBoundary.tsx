@@ -1,3 +1,4 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { t } from 'i18next';
 import { Component, type PropsWithChildren, type ReactNode } from 'react';
 import { EmptyState } from '../ui/EmptyState';
@@ -12,6 +13,10 @@ export class ErrorBoundary extends Component<PropsWithChildren, ErrorBoundarySta
 
   static getDerivedStateFromError(): ErrorBoundaryState {
     return { hasError: true };
+  }
+
+  override componentDidCatch(): void {
+    hideSplashScreen();
   }
 
   override render(): ReactNode {

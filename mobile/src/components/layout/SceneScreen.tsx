@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { radii } from '../../theme/radii';
 import { SCREEN_MARGIN, spacing } from '../../theme/spacing';
 import { createStyleHook } from '../../theme/theme';
 import { GardenScene } from '../illustrations/GardenScene';
+import { FormScrollView } from '../ui/FormScrollView';
 
 interface SceneScreenProps {
   /** The share of the window's height that the scene takes, from 0 to 1. */
@@ -24,10 +25,10 @@ export function SceneScreen({ sceneHeightRatio, cornerControl, children }: Scene
 
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.canvas}>
-      <ScrollView bounces={false} keyboardShouldPersistTaps="handled">
+      <FormScrollView bounces={false}>
         <GardenScene height={sceneHeight} />
         <View style={[styles.panel, { paddingBottom: insets.bottom + spacing.lg }]}>{children}</View>
-      </ScrollView>
+      </FormScrollView>
       {cornerControl && (
         <View style={[styles.corner, { top: insets.top + spacing.sm }]}>{cornerControl}</View>
       )}

@@ -1,12 +1,13 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { radii } from '../../theme/radii';
 import { shadows } from '../../theme/shadows';
 import { SCREEN_MARGIN, spacing } from '../../theme/spacing';
 import { createStyleHook, useTheme } from '../../theme/theme';
+import { FormScrollView } from '../ui/FormScrollView';
 import { BotanicalMotif } from './BotanicalMotif';
 
 /** The padding and gaps of a screen's content. A screen with its own list uses it as `contentContainerStyle`. */
@@ -62,8 +63,7 @@ export function Screen({
       <BotanicalMotif />
       {header && <View style={styles.header}>{header}</View>}
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           contentContainerStyle={[
             SCREEN_CONTENT_STYLE,
             !footer && { paddingBottom: bottomInset + spacing.lg },
@@ -80,7 +80,7 @@ export function Screen({
           }
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fixedContent, !footer && { paddingBottom: bottomInset }]}>{children}</View>
       )}

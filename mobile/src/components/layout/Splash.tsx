@@ -6,7 +6,7 @@ import { Column } from '../ui/Column';
 /** Matches `imageWidth` of the native splash screen in app.json. */
 const LOGO_SIZE = 160;
 
-/** Continues the native splash screen while stored data loads. */
+/** Shown while stored data loads. At start-up, the native splash screen covers it. */
 export function Splash(): ReactElement {
   return (
     <Column fill align="center" justify="center" style={{ backgroundColor: useTheme().colors.background }}>

@@ -4,10 +4,11 @@ import { NotoSans_600SemiBold } from '@expo-google-fonts/noto-sans/600SemiBold';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { monitorConnectivity } from '../../api/connectivity';
 import { useAppSelector } from '../../hooks/useAppSelector';
 import { useErrorBoundary } from '../../hooks/useErrorBoundary';
 import { useRuntime } from '../../hooks/useRuntime';
-import { startRuntime } from '../../store/runtime';
+import { restoreSession } from '../../store/runtime';
 import { Splash } from '../layout/Splash';
 
 const FONTS = { Fraunces_600SemiBold, NotoSans_400Regular, NotoSans_600SemiBold, ...Ionicons.font };
@@ -20,7 +21,8 @@ export function StartupGate({ children }: PropsWithChildren): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
 
   useEffect(() => {
-    startRuntime(runtime).catch(reportError);
+    monitorConnectivity(runtime.services.apiUrl);
+    restoreSession(runtime).catch(reportError);
   }, [runtime, reportError]);
 
   return isSessionRestored && (areFontsLoaded || fontError) ? children : <Splash />;

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { Tone } from '../../theme/colors';
 import { spacing } from '../../theme/spacing';
 import { Button } from './Button';
@@ -18,15 +20,26 @@ interface BannerProps {
 }
 
 export function Banner({ tone, icon, title, message, action }: BannerProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const isError = tone === 'danger';
+  const button = action && <Button {...action} variant="text" tone={tone} isCompact />;
+  useAnnouncement(isError ? message : undefined);
+
   return (
-    <Card tone={tone} role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.card}>
+    <Card
+      tone={tone}
+      role={isError ? 'alert' : undefined}
+      aria-live={isError ? undefined : 'polite'}
+      style={styles.card}
+    >
       <Row gap="md">
         <Icon name={icon} color={tone} />
         <Column fill style={styles.text}>
           {title ? <Text variant="labelStrong">{title}</Text> : null}
           <Text variant="label">{message}</Text>
+          {hasLargeText && <Row>{button}</Row>}
         </Column>
-        {action && <Button {...action} variant="text" tone={tone} isCompact />}
+        {!hasLargeText && button}
       </Row>
     </Card>
   );

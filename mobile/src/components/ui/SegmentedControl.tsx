@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { radii } from '../../theme/radii';
 import { sizes, spacing } from '../../theme/spacing';
 import { createStyleHook } from '../../theme/theme';
@@ -20,8 +21,16 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
-    <Row gap="none" align="stretch" role="radiogroup" aria-label={accessibilityLabel} style={styles.track}>
+    <Row
+      wrap={hasLargeText}
+      gap="none"
+      align="stretch"
+      role="radiogroup"
+      aria-label={accessibilityLabel}
+      style={styles.track}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (

@@ -1,17 +1,18 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, useWindowDimensions, View } from 'react-native';
-import Modal from 'react-native-modal';
-import { useReducedMotion } from 'react-native-reanimated';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSheetPresentation } from '../../hooks/useSheetPresentation';
-import { motion } from '../../theme/motion';
 import { radii } from '../../theme/radii';
 import { SCREEN_MARGIN, spacing } from '../../theme/spacing';
-import { createStyleHook, useTheme } from '../../theme/theme';
+import { createStyleHook } from '../../theme/theme';
 import { Column } from './Column';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Row } from './Row';
+import { SheetModal } from './SheetModal';
+import { SheetToast } from './SheetToast';
 import { Text } from './Text';
 
 interface SheetProps {
@@ -42,12 +43,14 @@ export function Sheet({
 }: SheetProps): ReactElement | null {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const windowSize = useWindowDimensions();
+  const screenNavigation = use(NavigationContext);
   const { isPresented, isVisible, endPresentation } = useSheetPresentation(isOpen);
-  // react-native-modal treats a duration of 0 as unset.
-  const durationMs = useReducedMotion() ? 1 : motion.sheetMs;
+
+  // A tapped notification can push a screen, which an open sheet would cover.
+  useEffect(() => {
+    if (isOpen) return screenNavigation?.addListener('blur', () => onClose());
+  }, [isOpen, screenNavigation, onClose]);
 
   function handleHidden(): void {
     endPresentation();
@@ -56,33 +59,21 @@ export function Sheet({
 
   if (!isPresented) return null;
   return (
-    <Modal
-      aria-label={title}
-      isVisible={isVisible}
-      onBackdropPress={onClose}
-      onBackButtonPress={onClose}
-      onModalHide={handleHidden}
-      animationInTiming={durationMs}
-      animationOutTiming={durationMs}
-      backdropTransitionInTiming={durationMs}
-      backdropTransitionOutTiming={durationMs}
-      backdropColor={colors.scrim}
-      backdropOpacity={0.55}
-      deviceWidth={windowSize.width}
-      deviceHeight={windowSize.height}
-      useNativeDriver
-      useNativeDriverForBackdrop
-      statusBarTranslucent
-      style={styles.modal}
-    >
+    <SheetModal accessibilityLabel={title} isVisible={isVisible} onClose={onClose} onHidden={handleHidden}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + spacing.lg }]}
       >
+        {isVisible && <SheetToast />}
         <View
+          collapsable={false}
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, { paddingBottom: Math.max(insets.bottom, spacing.lg) }]}
+          style={[
+            styles.sheet,
+            !isVisible && styles.closing,
+            { paddingBottom: Math.max(insets.bottom + spacing.sm, spacing.lg) },
+          ]}
         >
           {!isHeaderHidden && (
             <Row style={styles.header}>
@@ -92,9 +83,7 @@ export function Sheet({
               <IconButton icon="close" accessibilityLabel={t('close')} onPress={onClose} />
             </Row>
           )}
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
           {footer && (
             <Column gap="sm" style={styles.footer}>
               {footer}
@@ -102,12 +91,11 @@ export function Sheet({
           )}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetModal>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  modal: { margin: 0 },
   container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
@@ -116,6 +104,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderTopRightRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
+  closing: { pointerEvents: 'box-only' },
   header: { paddingHorizontal: SCREEN_MARGIN, paddingBottom: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: SCREEN_MARGIN, paddingVertical: spacing.sm },
   footer: { paddingHorizontal: SCREEN_MARGIN, paddingTop: spacing.sm },

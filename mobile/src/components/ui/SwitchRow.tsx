@@ -18,7 +18,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          // Switch does not map aria-label to its native view.
+          accessibilityLabel={rowProps.title}
           value={isOn}
           onValueChange={onChange}
           trackColor={{ false: colors.textMuted, true: colors.leaf }}

@@ -2,9 +2,8 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import type { ColorName } from '../../theme/colors';
 import { useTheme } from '../../theme/theme';
-import { typography, type TextVariant } from '../../theme/typography';
+import { MAXIMUM_FONT_SCALE, typography, type TextVariant } from '../../theme/typography';
 
-const MAXIMUM_FONT_SCALE = 2;
 const MAXIMUM_HEADING_FONT_SCALE = 1.4;
 
 interface TextProps extends NativeTextProps {

@@ -1,6 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useTheme } from '../../theme/theme';
+import { MAXIMUM_FONT_SCALE } from '../../theme/typography';
 import { Column } from './Column';
 import { useFieldStyles } from './fieldStyles';
 import { Icon, type IconName } from './Icon';
@@ -27,6 +29,7 @@ export function TextField({
   const styles = useFieldStyles();
   const { colors, colorScheme } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  useAnnouncement(errorMessage);
 
   return (
     <Column gap="xs">
@@ -38,7 +41,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           keyboardAppearance={colorScheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, inputProps.multiline && styles.multiline]}

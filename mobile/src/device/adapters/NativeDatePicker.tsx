@@ -2,6 +2,7 @@ import { parseLocalDate, toLocalDate } from '@plotling/core/dates/localDate';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import type { DatePickerProps } from '../deviceServices';
 
 /** An inline calendar on iOS, and a dialog on Android. */
@@ -15,6 +16,13 @@ export function NativeDatePicker({
   onChange,
   onClose,
 }: DatePickerProps): ReactElement {
+  // On Android, a callback with a new identity resets the open dialog to `value`.
+  const handleDismiss = useStableCallback(onClose);
+  const handleValueChange = useStableCallback((_event: unknown, date: Date) => {
+    if (Platform.OS === 'android') onClose();
+    onChange(toLocalDate(date));
+  });
+
   return (
     <DateTimePicker
       mode="date"
@@ -25,11 +33,8 @@ export function NativeDatePicker({
       accessibilityLabel={accessibilityLabel}
       themeVariant={colorScheme}
       accentColor={accentColor}
-      onDismiss={onClose}
-      onValueChange={(_event, date) => {
-        if (Platform.OS === 'android') onClose();
-        onChange(toLocalDate(date));
-      }}
+      onDismiss={handleDismiss}
+      onValueChange={handleValueChange}
     />
   );
 }

@@ -1,4 +1,5 @@
 import type { DeviceServices } from '../deviceServices';
+import { setSystemAppearance } from './appearanceAdapter';
 import { createBilling } from './billingAdapter';
 import { playHaptic } from './hapticsAdapter';
 import { locationService } from './locationAdapter';
@@ -22,6 +23,7 @@ export function createDeviceServices(): DeviceServices {
     sharing: sharingService,
     createBilling,
     playHaptic,
+    setSystemAppearance,
     DatePicker: NativeDatePicker,
   };
 }

@@ -1,6 +1,6 @@
 import { BackgroundTaskResult, registerTaskAsync } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
-import { getBackgroundRuntime } from '../backgroundRuntime';
+import { getRuntime, restoreSession } from '../../store/runtime';
 import { collectPushes } from '../collectPushes';
 import type { DeviceServices } from '../deviceServices';
 
@@ -10,7 +10,8 @@ const TASK_NAME = 'collect-pushes';
 const MINIMUM_INTERVAL_MINUTES = 15;
 
 async function runTask(services: DeviceServices): Promise<BackgroundTaskResult> {
-  const runtime = await getBackgroundRuntime(services);
+  const runtime = getRuntime(services);
+  await restoreSession(runtime);
   try {
     await collectPushes(runtime);
     return BackgroundTaskResult.Success;

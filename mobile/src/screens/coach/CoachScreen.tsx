@@ -7,7 +7,7 @@ import { CoachFooter } from '../../components/coach/composer/CoachFooter';
 import { MessageList } from '../../components/coach/messages/MessageList';
 import { useQuestionForm } from '../../components/coach/useQuestionForm';
 import { useQuestionParam } from '../../components/coach/useQuestionParam';
-import { useStableCallback } from '../../components/coach/useStableCallback';
+import { useStableCallback } from '../../hooks/useStableCallback';
 import { AddToBedSheet } from '../../components/crops/AddToBedSheet';
 import { CropSheet } from '../../components/crops/CropSheet';
 import { Screen } from '../../components/layout/Screen';

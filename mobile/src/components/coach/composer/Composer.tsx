@@ -29,7 +29,6 @@ export function Composer({ form }: { form: QuestionForm }): ReactElement {
         onBlur={() => setIsFocused(false)}
         readOnly={isSending}
         multiline
-        numberOfLines={form.text === '' ? 1 : undefined}
         maxLength={MAXIMUM_QUESTION_LENGTH}
         maxFontSizeMultiplier={2}
         placeholderTextColor={colors.textMuted}

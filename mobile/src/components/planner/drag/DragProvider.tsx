@@ -3,8 +3,8 @@ import { useMemo, useState, type PropsWithChildren, type ReactElement } from 're
 import { StyleSheet } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useServices } from '../../../hooks/useRuntime';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { usePlanner } from '../state/usePlanner';
-import { useStableCallback } from '../state/useStableCallback';
 import { createDragWorklets, type DragEvent } from './createDragWorklets';
 import { DragContext, DragControllerContext, type Drag } from './dragContexts';
 import { DraggedCrop } from './DraggedCrop';

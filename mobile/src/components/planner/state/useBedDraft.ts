@@ -1,12 +1,12 @@
-import { getHemisphere } from '@plotling/core/climate/climate';
 import type { Bed, SunClass } from '@plotling/core/contracts/beds';
 import { isSameBedInput } from '@plotling/core/planner/isSameBedInput';
 import { mergeBedPlans, toBedPlan, type BedPlan } from '@plotling/core/planner/mergeBedPlans';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClimate, useSnapshot } from '../../../api/snapshot';
+import { useSnapshot } from '../../../api/snapshot';
 import { createId } from '../../../device/createId';
 import { useDraft } from '../../../hooks/useDraft';
+import { useHemisphere } from '../../../hooks/useHemisphere';
 import { STARTER_BED_SIZE } from '../bedSizes';
 
 const MAXIMUM_UNDO_COUNT = 100;
@@ -47,7 +47,7 @@ export interface BedDraft {
 /** The unsaved plan of a bed. It is kept on disk and always shown merged with the latest stored bed. */
 export function useBedDraft(bedId: string | undefined, sunClass: SunClass): BedDraft {
   const { t } = useTranslation('planner');
-  const hemisphere = getHemisphere(useClimate().lat);
+  const hemisphere = useHemisphere();
   const beds = useSnapshot((snapshot) => snapshot.beds);
   const [draft, setDraft] = useDraft<PersistedDraft>(`bed:${bedId ?? 'new'}`);
   const [newBedId] = useState(() => draft?.newBedId ?? createId());

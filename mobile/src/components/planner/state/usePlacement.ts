@@ -3,10 +3,10 @@ import { findPlantAt } from '@plotling/core/planner/cells';
 import { findCellPairing } from '@plotling/core/planner/neighbourPairs';
 import { useState } from 'react';
 import { useServices } from '../../../hooks/useRuntime';
+import { useStableCallback } from '../../../hooks/useStableCallback';
 import { applyPlacement, type PlacementSource } from './placementSource';
 import type { PlanEditor } from './usePlanEditor';
 import type { PlannerSheetState } from './usePlannerSheets';
-import { useStableCallback } from './useStableCallback';
 
 export interface PlacementState {
   selection: PlacementSource | null;

@@ -1,10 +1,10 @@
-import { getHemisphere, type Hemisphere } from '@plotling/core/climate/climate';
+import type { Hemisphere } from '@plotling/core/climate/climate';
 import type { Placement, SunClass } from '@plotling/core/contracts/beds';
 import type { BedSize } from '@plotling/core/planner/cells';
 import { listRemovedPlants, resizeBed } from '@plotling/core/planner/editLayout';
 import type { BedPlan } from '@plotling/core/planner/mergeBedPlans';
 import { useMemo, useState } from 'react';
-import { useClimate } from '../../../api/snapshot';
+import { useHemisphere } from '../../../hooks/useHemisphere';
 import { useUpgradeSheet } from '../../../hooks/useUpgradeSheet';
 import { useBedDraft, type BedDraft } from './useBedDraft';
 import { usePlantQuota, type PlantQuota } from './usePlantQuota';
@@ -35,7 +35,7 @@ export function usePlanEditor(bedId: string | undefined, sunClass: SunClass): Pl
   const { plan, storedBed, changePlan } = draft;
   const quota = usePlantQuota(draft);
   const openUpgradeSheet = useUpgradeSheet();
-  const hemisphere = getHemisphere(useClimate().lat);
+  const hemisphere = useHemisphere();
   const [removalRequest, setRemovalRequest] = useState<RemovalRequest | null>(null);
   const growingPlantIds = useMemo(
     () => new Set(storedBed?.plants.filter(({ status }) => status === 'growing').map(({ id }) => id)),

@@ -1,5 +1,6 @@
 import type { BedPlan } from '@plotling/core/planner/mergeBedPlans';
 import { checkTierLimit, TIER_LIMITS } from '@plotling/core/tiers/tiers';
+import { countTierUsage } from '@plotling/core/tiers/upgradeOptions';
 import { useSnapshot } from '../../../api/snapshot';
 import type { BedDraft } from './useBedDraft';
 
@@ -14,7 +15,7 @@ export interface PlantQuota {
 export function usePlantQuota(draft: BedDraft): PlantQuota {
   const { tier, currentCount } = useSnapshot(({ user, beds }) => ({
     tier: user.tier,
-    currentCount: beds.flatMap(({ plants }) => plants).length,
+    currentCount: countTierUsage(beds).plants,
   }));
   const otherBedsCount = currentCount - draft.storedPlan.plants.length;
   return {

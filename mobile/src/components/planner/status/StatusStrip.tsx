@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { radii } from '../../../theme/radii';
 import { spacing } from '../../../theme/spacing';
 import { useTheme } from '../../../theme/theme';
@@ -28,9 +29,7 @@ export function StatusStrip(): ReactElement {
   const { lineHeight } = typography[useIsCompact() ? 'caption' : 'label'];
   const height = STATUS_LINE_COUNT * lineHeight * fontScale + spacing.md;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(spokenText);
-  }, [spokenText]);
+  useAnnouncement(spokenText);
 
   return (
     <Row style={[styles.strip, { height, backgroundColor: colors[`${status.tone}Tint`] }]}>

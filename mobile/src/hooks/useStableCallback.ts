@@ -1,12 +1,12 @@
 import { useCallback, useLayoutEffect, useRef } from 'react';
 
 /** Returns a function of constant identity that calls the latest `callback`. */
-export function useStableCallback<Argument>(
-  callback: (argument: Argument) => void,
-): (argument: Argument) => void {
+export function useStableCallback<Arguments extends unknown[]>(
+  callback: (...callArguments: Arguments) => void,
+): (...callArguments: Arguments) => void {
   const callbackRef = useRef(callback);
   useLayoutEffect(() => {
     callbackRef.current = callback;
   });
-  return useCallback((argument) => callbackRef.current(argument), []);
+  return useCallback((...callArguments) => callbackRef.current(...callArguments), []);
 }
