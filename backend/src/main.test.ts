@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { afterEach, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 import { createTemporaryDatabase, dropDatabase } from '../test/databaseServer';
-import { TEST_ENVIRONMENT } from '../test/testApp';
+import { TEST_ENVIRONMENT } from '../test/temporaryDependencies';
 
 const BACKEND_DIRECTORY = join(import.meta.dirname, '..');
 const OUTPUT_TIMEOUT_MS = 50_000;

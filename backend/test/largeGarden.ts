@@ -1,3 +1,12 @@
+import type pg from 'pg';
+
+export interface GardenOptions {
+  bedCount?: number;
+  plantsPerBed?: number;
+  logsPerBed?: number;
+  today?: string;
+}
+
 const BED_WIDTH_CELLS = 10;
 
 const INSERT_BEDS = `
@@ -28,14 +37,14 @@ const INSERT_CARE_LOGS = `
        lateral (select $3::date - index * interval '6 hours' logged_at) log_time`;
 
 /**
- * Gives a user without beds 20 beds, 1,000 plants and 50,000 care logs by default. `pool` is a pg pool.
+ * Gives a user without beds 20 beds, 1,000 plants and 50,000 care logs by default.
  * The logs bypass the API, so they earn no XP and complete no task.
  */
 export async function insertLargeGarden(
-  pool,
-  userId,
-  { bedCount = 20, plantsPerBed = 50, logsPerBed = 2500, today = '2027-05-11' } = {},
-) {
+  pool: pg.Pool,
+  userId: string,
+  { bedCount = 20, plantsPerBed = 50, logsPerBed = 2500, today = '2027-05-11' }: GardenOptions = {},
+): Promise<void> {
   await pool.query(INSERT_BEDS, [userId, bedCount, Math.ceil(plantsPerBed / BED_WIDTH_CELLS)]);
   await pool.query(INSERT_PLANTS, [userId, plantsPerBed, today]);
   await pool.query(INSERT_TASKS, [userId, today]);

@@ -1,35 +1,27 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { buildClimate } from '@plotling/core/test/builders';
 import { runOnce } from 'graphile-worker';
 import { afterAll, beforeAll, beforeEach } from 'vitest';
 import { createApp } from '../src/app';
-import { parseConfig } from '../src/config';
-import { migrateDatabase } from '../src/database/migrate';
-import { createDependencies } from '../src/dependencies';
 import { getWorkerOptions } from '../src/jobs/worker';
 import { signAccessToken } from '../src/modules/auth/accessToken';
 import { setTier } from '../src/modules/tiers/tierService';
 import { findOrCreateUser } from '../src/modules/users/userCreationService';
 import { updateUser } from '../src/modules/users/userRepository';
 import { runUserTransaction } from '../src/modules/users/userTransaction';
-import { createTemporaryDatabase, dropDatabase } from './databaseServer';
+import { createTemporaryDependencies, deleteTemporaryDependencies } from './temporaryDependencies';
 
 /** Tuesday, 10:00 in the time zone of the default test user. */
 const DEFAULT_NOW = '2027-05-11T10:00:00-05:00';
 
-export const TEST_ENVIRONMENT = {
-  JWT_SECRET: 'test-secret-with-at-least-32-characters',
-  SMTP_URL: 'smtp://smtp.invalid',
-  FORECAST_URL: 'http://forecast.invalid',
-  PUBLIC_URL: 'https://plotling.example',
-  LOG_LEVEL: process.env.LOG_LEVEL ?? 'silent',
-};
-
 export function createEmail() {
   return `${randomUUID()}@example.com`;
+}
+
+/** Turns a response that violates its contract into a 500. */
+async function validateResponse(request, reply, payload) {
+  request.routeOptions.schema?.response?.[reply.statusCode]?.parse(payload);
+  return payload;
 }
 
 class TestApp {
@@ -38,29 +30,21 @@ class TestApp {
   guest = this.createClient(() => undefined);
 
   async start({ environment, dependencies }) {
-    const config = parseConfig({
-      ...TEST_ENVIRONMENT,
-      DATABASE_URL: await createTemporaryDatabase(),
-      MEDIA_DIRECTORY: await mkdtemp(join(tmpdir(), 'plotling-media-')),
-      ...environment,
-    });
     this.dependencies = {
-      ...createDependencies(config, { getNow: () => this.now }),
+      ...(await createTemporaryDependencies({ getNow: () => this.now }, environment)),
       mailer: { sendMail: async (mail) => this.sentMails.push(mail) },
       forecastClient: {
         fetchForecasts: () => Promise.reject(new Error('The test supplies no forecastClient')),
       },
       ...dependencies,
     };
-    await migrateDatabase(this.dependencies);
     this.app = createApp(this.dependencies);
+    this.app.addHook('preSerialization', validateResponse);
   }
 
   async stop() {
     await this.app.close();
-    await this.dependencies.database.$client.end();
-    await dropDatabase(this.dependencies.config.DATABASE_URL);
-    await rm(this.dependencies.config.MEDIA_DIRECTORY, { recursive: true });
+    await deleteTemporaryDependencies(this.dependencies);
   }
 
   setClock(instant) {

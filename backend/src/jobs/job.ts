@@ -15,9 +15,10 @@ export async function enqueueJob(
   database: Database,
   jobName: string,
   payload: Record<string, string>,
+  delaySeconds = 0,
 ): Promise<void> {
   const payloadJson = JSON.stringify(payload);
-  await database.execute(
-    sql`select graphile_worker.add_job(${jobName}, ${payloadJson}::json, job_key => ${jobName + payloadJson})`,
-  );
+  await database.execute(sql`
+    select graphile_worker.add_job(${jobName}, ${payloadJson}::json,
+      job_key => ${jobName + payloadJson}, run_at => now() + make_interval(secs => ${delaySeconds}))`);
 }

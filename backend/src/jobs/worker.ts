@@ -19,7 +19,18 @@ export function getWorkerOptions(dependencies: Dependencies): RunnerOptions {
   };
 }
 
+/**
+ * graphile-worker does not await the query that records a job's outcome, so a PostgreSQL restart
+ * would end the process. Such a job stays locked for 4 hours, and scheduled jobs cover its work.
+ */
+function logUnhandledRejections({ logger }: Dependencies): void {
+  process.on('unhandledRejection', (error) =>
+    logger.error({ err: error }, 'Unhandled rejection in the worker process'),
+  );
+}
+
 export function startWorker(dependencies: Dependencies): Promise<Runner> {
+  logUnhandledRejections(dependencies);
   const cronItems = JOBS.flatMap(({ name, schedule }) =>
     schedule ? [{ task: name, match: schedule, options: { jobKey: name, backfillPeriod: 0 } }] : [],
   );

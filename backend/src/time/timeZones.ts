@@ -1,15 +1,16 @@
 import type { LocalDate } from '@plotling/core/dates/localDate';
+import { getOrCreate } from '../getOrCreate';
 import { HOUR_MS } from './clock';
 
 const formatByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
 /** Returns `YYYY-MM-DD HH:mm:ss`, which is the Swedish locale's format. */
 function formatWallClock(instant: Date, timeZone: string): string {
-  let format = formatByTimeZone.get(timeZone);
-  if (!format) {
-    format = new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' });
-    formatByTimeZone.set(timeZone, format);
-  }
+  const format = getOrCreate(
+    formatByTimeZone,
+    timeZone,
+    () => new Intl.DateTimeFormat('sv-SE', { timeZone, dateStyle: 'short', timeStyle: 'medium' }),
+  );
   return format.format(instant);
 }
 

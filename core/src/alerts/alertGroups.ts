@@ -1,11 +1,12 @@
 import { getPest } from '../catalogue/pests';
 import type { AlertType } from '../contracts/alerts';
+import { formatCropNames } from '../text/formatCropNames';
 import { formatList } from '../text/formatList';
 import type { UnitSystem } from '../units/units';
-import { describeAlert, formatCropNames, type AlertContent, type AlertText } from './alertText';
+import { describeAlert, type AlertContent, type AlertText } from './alertText';
 
 const MAXIMUM_TITLE_CROP_COUNT = 3;
-const TYPES_BY_URGENCY: AlertType[] = ['frost', 'drought', 'anomaly', 'harvest', 'fertiliser', 'pest'];
+export const TYPES_BY_URGENCY: AlertType[] = ['frost', 'drought', 'anomaly', 'harvest', 'fertiliser', 'pest'];
 
 export type Group<Item> = [Item, ...Item[]];
 
@@ -66,7 +67,7 @@ export function describeAlertGroup(alerts: Group<AlertContent>, units: UnitSyste
       );
       return {
         title: `${alerts.length} pests are in season`,
-        message: `Check your ${crops} for ${formatList(pestNames.sort())}.`,
+        message: `Check your ${crops} for ${formatList(pestNames.sort((first, second) => first.localeCompare(second)))}.`,
       };
     }
     default:

@@ -9,6 +9,9 @@ import { missionTallySchema } from './missions';
 import { seasonSchema } from './seasons';
 import { userSchema } from './users';
 
+/** Keeps a large garden's snapshot within the size of one row of the phone's storage. */
+export const MAXIMUM_SNAPSHOT_ALERT_COUNT = 200;
+
 /** The response of `GET /today`: the current state of one account, without its histories. */
 export const snapshotSchema = z.object({
   user: userSchema,
@@ -17,7 +20,7 @@ export const snapshotSchema = z.object({
   seasons: z.array(seasonSchema),
   beds: z.array(bedSchema),
   careTasks: z.array(careTaskSchema),
-  /** Pending and sent alerts. */
+  /** Pending and sent alerts, most urgent type first. `GET /alerts` also lists those beyond the maximum count. */
   alerts: z.array(alertSchema),
   /** Null when weather data is unavailable. */
   forecast: forecastSchema.nullable(),

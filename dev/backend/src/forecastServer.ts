@@ -1,5 +1,5 @@
 import lookUpTimeZone from '@photostructure/tz-lookup';
-import type { Coordinates } from '@plotling/backend/adapters/forecast/forecastClient';
+import type { Coordinates } from '@plotling/core/contracts/climate';
 import type { Clock } from '@plotling/backend/time/clock';
 import { getZonedDate } from '@plotling/backend/time/timeZones';
 import Fastify from 'fastify';

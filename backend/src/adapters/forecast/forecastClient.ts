@@ -1,3 +1,4 @@
+import type { Coordinates } from '@plotling/core/contracts/climate';
 import { parseOpenMeteoResponse, type LocationForecast } from './openMeteoResponse';
 
 const DEFAULT_TIMEOUT_MS = 10_000;
@@ -14,11 +15,6 @@ const FIXED_PARAMETERS = {
   past_days: '7',
   forecast_days: '10',
 };
-
-export interface Coordinates {
-  lat: number;
-  lon: number;
-}
 
 export interface ForecastClient {
   /** Resolves to one forecast for each of `locations`, in their order. */

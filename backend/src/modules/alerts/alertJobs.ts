@@ -1,9 +1,8 @@
 import { idSchema } from '@plotling/core/contracts/primitives';
-import { sql } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Database } from '../../database/connection';
+import { runTransaction, type Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
-import type { Job } from '../../jobs/job';
+import { enqueueJob, type Job } from '../../jobs/job';
 import { refreshForecasts } from '../forecasts/refreshForecasts';
 import { deleteExpiredPushMessages } from '../pushes/pushRepository';
 import { deliverAllAlerts, deliverUserAlerts } from './delivery/deliverAlerts';
@@ -25,19 +24,13 @@ async function runUserAlerts(payload: unknown, dependencies: Dependencies): Prom
   const { userId } = userPayloadSchema.parse(payload);
   const { database, clock } = dependencies;
   await refreshForecasts(dependencies, userId);
-  await database.transaction((transaction) => evaluateUserAlerts(transaction, userId, clock.getNow()));
+  await runTransaction(database, (transaction) => evaluateUserAlerts(transaction, userId, clock.getNow()));
   await deliverUserAlerts([userId], dependencies);
 }
 
 /** Replaces the user's waiting job, so a series of calls within `delaySeconds` runs it once. */
-export async function scheduleUserAlerts(
-  database: Database,
-  userId: string,
-  delaySeconds = 0,
-): Promise<void> {
-  await database.execute(sql`
-    select graphile_worker.add_job(${USER_JOB_NAME}, ${JSON.stringify({ userId })}::json,
-      job_key => ${`${USER_JOB_NAME}:${userId}`}, run_at => now() + make_interval(secs => ${delaySeconds}))`);
+export function scheduleUserAlerts(database: Database, userId: string, delaySeconds = 0): Promise<void> {
+  return enqueueJob(database, USER_JOB_NAME, { userId }, delaySeconds);
 }
 
 export const ALERT_JOBS: Job[] = [

@@ -2,7 +2,7 @@ import type { AlertCandidate } from '@plotling/core/alerts/alertCandidate';
 import type { AlertContent } from '@plotling/core/alerts/alertText';
 import type { AlertOutcome, AlertPlant } from '@plotling/core/contracts/alerts';
 import type { PageQuery } from '@plotling/core/contracts/primitives';
-import { and, asc, desc, eq, inArray, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, inArray, or, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../database/connection';
 import { getPageCondition } from '../../database/rows';
 import { alerts } from '../../database/schema';
@@ -19,12 +19,26 @@ function toAlertPlant({ id, bedId, cropId }: AlertPlant): AlertPlant {
   return { id, bedId, cropId };
 }
 
-export function findOpenAlerts(database: Database, userId: string): Promise<AlertRow[]> {
+export function findOpenAlerts(database: Database, userId: string, condition?: SQL): Promise<AlertRow[]> {
   return database
     .select()
     .from(alerts)
-    .where(and(eq(alerts.userId, userId), IS_OPEN))
+    .where(and(eq(alerts.userId, userId), IS_OPEN, condition))
     .orderBy(asc(alerts.dueAt), asc(alerts.occurrence));
+}
+
+/** Also returns a drought alert, which applies to the whole garden. */
+export function findOpenBedAlerts(database: Database, userId: string, bedId: string): Promise<AlertRow[]> {
+  const hasPlantInBed = sql`${alerts.plants} @> ${JSON.stringify([{ bedId }])}`;
+  return findOpenAlerts(database, userId, or(eq(alerts.type, 'drought'), hasPlantInBed));
+}
+
+export function findOpenTargetAlerts(
+  database: Database,
+  userId: string,
+  targetId: string,
+): Promise<AlertRow[]> {
+  return findOpenAlerts(database, userId, eq(alerts.targetId, targetId));
 }
 
 export function findAlertPage(database: Database, userId: string, query: PageQuery): Promise<AlertRow[]> {

@@ -8,7 +8,14 @@ import type { Harvest } from '@plotling/core/contracts/harvests';
 import { findCareLogs } from '../careLogs/careLogRepository';
 import { findHarvests } from '../harvests/harvestRepository';
 import type { UserTransaction } from '../users/userTransaction';
-import { closeAlerts, findOpenAlerts, reopenAlerts, updateAlertContents } from './alertRepository';
+import {
+  closeAlerts,
+  findOpenAlerts,
+  findOpenBedAlerts,
+  findOpenTargetAlerts,
+  reopenAlerts,
+  updateAlertContents,
+} from './alertRepository';
 
 /** How many of the newest logs are searched for another that resolves a reopened alert. */
 const RECENT_LOGS = { limit: 200 };
@@ -17,7 +24,7 @@ export async function resolveAlertsByCare(
   { database, user }: UserTransaction,
   careLog: CareLog,
 ): Promise<void> {
-  const resolvedAlerts = (await findOpenAlerts(database, user.id)).filter((alert) =>
+  const resolvedAlerts = (await findOpenBedAlerts(database, user.id, careLog.bedId)).filter((alert) =>
     isResolvedByCare(alert, careLog),
   );
   await closeAlerts(database, resolvedAlerts, 'logged', careLog.id);
@@ -27,7 +34,7 @@ export async function resolveAlertsByHarvest(
   { database, user }: UserTransaction,
   harvest: Harvest,
 ): Promise<void> {
-  const resolvedAlerts = (await findOpenAlerts(database, user.id)).filter((alert) =>
+  const resolvedAlerts = (await findOpenTargetAlerts(database, user.id, harvest.plantId)).filter((alert) =>
     isResolvedByHarvest(alert, harvest),
   );
   await closeAlerts(database, resolvedAlerts, 'logged', harvest.id);

@@ -4,7 +4,7 @@ import type { ScoredPhoto } from '../events/gardenEvent';
 import { requireOwnPlant } from '../plants/plantAccess';
 import type { UserTransaction } from '../users/userTransaction';
 import { scheduleUserAlerts } from './alertJobs';
-import { closeAlerts, findOpenAlerts, insertAlerts, updateAlertContents } from './alertRepository';
+import { closeAlerts, findOpenTargetAlerts, insertAlerts, updateAlertContents } from './alertRepository';
 
 /** A photo with an anomaly raises or updates its week's alert. One without resolves the alerts up to its week. */
 export async function updateAnomalyAlerts(
@@ -15,8 +15,8 @@ export async function updateAnomalyAlerts(
   const { database, user, now } = transaction;
   const plant = await requireOwnPlant(transaction, photo.plantId);
   const candidate = getAnomalyAlert(plant, photo, earlierScores);
-  const openAlerts = (await findOpenAlerts(database, user.id)).filter(
-    ({ type, targetId }) => type === 'anomaly' && targetId === plant.id,
+  const openAlerts = (await findOpenTargetAlerts(database, user.id, plant.id)).filter(
+    ({ type }) => type === 'anomaly',
   );
 
   if (!photo.anomaly) {

@@ -7,15 +7,13 @@ import { careLogs } from '../../database/schema';
 
 function matchPlantLogs({ id, bedId, plantedOn, endedOn }: Plant): SQL | undefined {
   if (plantedOn === null) return eq(careLogs.plantId, id);
-  return or(
-    eq(careLogs.plantId, id),
-    and(
-      eq(careLogs.bedId, bedId),
-      isNull(careLogs.plantId),
-      gte(careLogs.localDate, plantedOn),
-      endedOn ? lte(careLogs.localDate, endedOn) : undefined,
-    ),
+  const isWholeBedLogWhilePlanted = and(
+    isNull(careLogs.plantId),
+    gte(careLogs.localDate, plantedOn),
+    endedOn ? lte(careLogs.localDate, endedOn) : undefined,
   );
+  // With `bedId` outside the disjunction, the query can read the bed's index in page order.
+  return and(eq(careLogs.bedId, bedId), or(eq(careLogs.plantId, id), isWholeBedLogWhilePlanted));
 }
 
 function matchCareLog(userId: string, careLogId: string): SQL | undefined {

@@ -1,12 +1,18 @@
+import type { Bed } from '@plotling/core/contracts/beds';
 import type { CareTask, CareTaskChanges, CareTaskInput } from '@plotling/core/contracts/care';
 import type { Dependencies } from '../../dependencies';
 import { ApiError, requireRecord } from '../../http/apiError';
 import { findBed } from '../beds/bedRepository';
 import { refreshRoutineLogs } from '../careLogs/careSummaryRepository';
 import { publishGardenEvent } from '../events/publishGardenEvent';
+import { requireOwnPlant } from '../plants/plantAccess';
 import type { UserRow } from '../users/userRepository';
 import { runUserTransaction } from '../users/userTransaction';
 import { deleteBedTasks, findBedTasks, updateTaskRow, upsertTasks } from './careTaskRepository';
+
+function isPlantInBed(bed: Bed, plantId: string): boolean {
+  return bed.plants.some(({ id }) => id === plantId);
+}
 
 /** Replaces the routine of a bed. A task whose plant has left the bed is dropped, because the write may have been queued. */
 export function saveRoutine(
@@ -18,8 +24,11 @@ export function saveRoutine(
   return runUserTransaction(user, dependencies, async (transaction) => {
     const { database, today } = transaction;
     const bed = requireRecord(await findBed(database, user.id, bedId), 'Bed', bedId);
+    for (const { plantId } of inputs) {
+      if (plantId !== null && !isPlantInBed(bed, plantId)) await requireOwnPlant(transaction, plantId);
+    }
     const tasks = inputs
-      .filter(({ plantId }) => plantId === null || bed.plants.some(({ id }) => id === plantId))
+      .filter(({ plantId }) => plantId === null || isPlantInBed(bed, plantId))
       .map((input) => ({ ...input, userId: user.id, bedId, createdOn: today }));
 
     await deleteBedTasks(

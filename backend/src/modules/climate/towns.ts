@@ -1,3 +1,4 @@
+import { groupByKey } from '@plotling/core/alerts/alertGroups';
 import type { Coordinates, Town } from '@plotling/core/contracts/climate';
 import { loadCityRecords, type CityRecord } from './gazetteer';
 import { getRegion } from './regions';
@@ -17,7 +18,13 @@ interface IndexedTown extends Coordinates {
   isDistrict: boolean;
 }
 
-let townsByPopulation: IndexedTown[] | undefined;
+/** Each list is sorted by population, largest first. */
+interface TownIndex {
+  townsByPrefix: Map<string, IndexedTown[]>;
+  townsByRoundedLat: Map<number, IndexedTown[]>;
+}
+
+let townIndex: TownIndex | undefined;
 
 /** Returns one entry for each name of the town. */
 function indexTown({ name, country, adminCode, featureCode, population, loc }: CityRecord): IndexedTown[] {
@@ -38,11 +45,27 @@ function indexTown({ name, country, adminCode, featureCode, population, loc }: C
   }));
 }
 
-function loadTowns(): IndexedTown[] {
-  townsByPopulation ??= loadCityRecords()
+function getIndexPrefix(searchKey: string): string {
+  return searchKey.slice(0, MINIMUM_PREFIX_LENGTH).replace(/ .*/, '');
+}
+
+function buildTownIndex(): TownIndex {
+  const towns = loadCityRecords()
     .flatMap(indexTown)
     .sort((first, second) => second.population - first.population);
-  return townsByPopulation;
+  return {
+    townsByPrefix: groupByKey(towns, ({ searchKey }) => getIndexPrefix(searchKey)),
+    townsByRoundedLat: groupByKey(towns, ({ lat }) => Math.round(lat)),
+  };
+}
+
+function loadTownIndex(): TownIndex {
+  townIndex ??= buildTownIndex();
+  return townIndex;
+}
+
+function listCandidates(queryKey: string): IndexedTown[] {
+  return loadTownIndex().townsByPrefix.get(getIndexPrefix(queryKey)) ?? [];
 }
 
 function toTown(town: IndexedTown): Town {
@@ -58,7 +81,7 @@ function isInRegion(town: IndexedTown, regionKey: string): boolean {
 /** Tries each division of `queryKey` into a name and a region, longest name first. "New York" matches "New York City". */
 function findByWholeWords(queryKey: string): IndexedTown[] {
   const words = queryKey.split(' ');
-  const candidates = loadTowns().filter(({ searchKey }) => searchKey.startsWith(words[0] ?? ''));
+  const candidates = listCandidates(queryKey);
   for (let nameWordCount = words.length; nameWordCount > 0; nameWordCount -= 1) {
     const nameKey = words.slice(0, nameWordCount).join(' ');
     const regionKey = words.slice(nameWordCount).join(' ');
@@ -73,7 +96,7 @@ function findByWholeWords(queryKey: string): IndexedTown[] {
 
 function findByPrefix(queryKey: string): IndexedTown[] {
   if (queryKey.length < MINIMUM_PREFIX_LENGTH) return [];
-  return loadTowns().filter(({ searchKey }) => searchKey.startsWith(queryKey));
+  return listCandidates(queryKey).filter(({ searchKey }) => searchKey.startsWith(queryKey));
 }
 
 /** `query` is a town's name, optionally followed by its state or country. The most populous match is first. */
@@ -90,7 +113,8 @@ export function findNearbyTown({ lat, lon }: Coordinates): Town | undefined {
   const getDistance = (town: IndexedTown): number => Math.hypot(town.lat - lat, (town.lon - lon) * lonScale);
   const getWeightedDistance = (town: IndexedTown): number =>
     getDistance(town) / Math.cbrt(town.population + 1);
-  const [nearbyTown] = loadTowns()
+  const [nearbyTown] = [lat - MAXIMUM_TOWN_DISTANCE_DEGREES, lat + MAXIMUM_TOWN_DISTANCE_DEGREES]
+    .flatMap((boundaryLat) => loadTownIndex().townsByRoundedLat.get(Math.round(boundaryLat)) ?? [])
     .filter((town) => !town.isDistrict && getDistance(town) <= MAXIMUM_TOWN_DISTANCE_DEGREES)
     .sort((first, second) => getWeightedDistance(first) - getWeightedDistance(second));
   return nearbyTown && toTown(nearbyTown);

@@ -1,4 +1,5 @@
-import { ForecastUnavailableError, type Coordinates } from '../../adapters/forecast/forecastClient';
+import type { Coordinates } from '@plotling/core/contracts/climate';
+import { ForecastUnavailableError } from '../../adapters/forecast/forecastClient';
 import type { Dependencies } from '../../dependencies';
 import { getOffsetInstant, HOUR_MS, MINUTE_MS } from '../../time/clock';
 import { findDueCells, upsertFailures, upsertForecasts, type DueCell } from './forecastRepository';

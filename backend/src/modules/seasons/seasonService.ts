@@ -5,25 +5,17 @@ import { addLocalDays } from '@plotling/core/dates/localDate';
 import {
   getLocalisedSeasonName,
   getNextSeasonStartDate,
-  getSeasonDateRange,
   getSeasonName,
   getSuccessorSeason,
 } from '@plotling/core/seasons/seasonDates';
 import type { Dependencies } from '../../dependencies';
-import { ApiError, requireRecord } from '../../http/apiError';
+import { ApiError } from '../../http/apiError';
 import { findBedsInDateRange, moveBedsToSeason } from '../beds/bedRepository';
 import { publishGardenEvent } from '../events/publishGardenEvent';
 import type { UserRow } from '../users/userRepository';
 import { runUserTransaction, type UserTransaction } from '../users/userTransaction';
+import { requireOwnSeason } from './seasonAccess';
 import { findSeasons, getActiveSeason, insertSeason, updateSeason } from './seasonRepository';
-
-function requireSeason(seasons: Season[], seasonId: string): Season {
-  return requireRecord(
-    seasons.find(({ id }) => id === seasonId),
-    'Season',
-    seasonId,
-  );
-}
 
 export function listSeasons(user: UserRow, { database }: Dependencies): Promise<Season[]> {
   return findSeasons(database, user.id);
@@ -35,12 +27,8 @@ export async function listSeasonBeds(
   seasonId: string,
   { database }: Dependencies,
 ): Promise<Bed[]> {
-  const seasons = await findSeasons(database, user.id);
-  const beds = await findBedsInDateRange(
-    database,
-    user.id,
-    getSeasonDateRange(requireSeason(seasons, seasonId), seasons),
-  );
+  const { dateRange } = await requireOwnSeason({ database, user }, seasonId);
+  const beds = await findBedsInDateRange(database, user.id, dateRange);
   return beds.filter(({ plants }) => plants.length > 0);
 }
 
@@ -61,8 +49,8 @@ export function startNextSeason(
 ): Promise<Season[]> {
   return runUserTransaction(user, dependencies, async (transaction) => {
     const { database, today } = transaction;
+    const { season: previousSeason } = await requireOwnSeason(transaction, previousSeasonId);
     const seasons = await findSeasons(database, user.id);
-    const previousSeason = requireSeason(seasons, previousSeasonId);
     if (previousSeason.status === 'closed') return seasons;
 
     const successor = getSuccessorSeason(previousSeason, today, getHemisphere(user.lat ?? 0));

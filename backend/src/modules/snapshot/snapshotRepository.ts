@@ -1,3 +1,5 @@
+import { TYPES_BY_URGENCY } from '@plotling/core/alerts/alertGroups';
+import { MAXIMUM_SNAPSHOT_ALERT_COUNT } from '@plotling/core/contracts/snapshot';
 import { and, asc, desc, eq, isNull, sql } from 'drizzle-orm';
 import { cacheStatement, type Database } from '../../database/connection';
 import {
@@ -10,12 +12,15 @@ import {
   users,
   xpEntries,
 } from '../../database/schema';
+import { IS_OPEN } from '../alerts/alertRepository';
 import { BEDS_WITH_PLANTS } from '../beds/bedRepository';
 
 const RECENT_XP_ENTRY_COUNT = 10;
 
 /** A log can be dated tomorrow, so the latest tally may belong to next week. */
 const WEEKLY_TALLY_COUNT = 2;
+
+const ALERT_URGENCY_INDEX = sql`array_position(${sql.param(TYPES_BY_URGENCY)}::text[], ${alerts.type})`;
 
 const getSnapshotStatement = cacheStatement((database) =>
   database.query.users
@@ -27,7 +32,11 @@ const getSnapshotStatement = cacheStatement((database) =>
         seasons: { orderBy: desc(seasons.startDate) },
         beds: { where: isNull(beds.deletedOn), ...BEDS_WITH_PLANTS },
         careTasks: { orderBy: asc(careTasks.id) },
-        alerts: { where: sql`${alerts.state} in ('pending', 'sent')`, orderBy: asc(alerts.dueAt) },
+        alerts: {
+          where: IS_OPEN,
+          orderBy: [asc(ALERT_URGENCY_INDEX), asc(alerts.dueAt), asc(alerts.occurrence), asc(alerts.id)],
+          limit: MAXIMUM_SNAPSHOT_ALERT_COUNT,
+        },
         xpEntries: {
           columns: { sourceKey: true, amount: true },
           orderBy: desc(xpEntries.revision),

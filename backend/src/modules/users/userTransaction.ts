@@ -1,5 +1,5 @@
 import type { LocalDate } from '@plotling/core/dates/localDate';
-import type { Database } from '../../database/connection';
+import { runTransaction, type Database } from '../../database/connection';
 import type { Dependencies } from '../../dependencies';
 import { requireAccount } from '../../http/authentication';
 import { getZonedDate } from '../../time/timeZones';
@@ -23,7 +23,7 @@ export function runUserTransaction<Result>(
   dependencies: Dependencies,
   runWrites: (transaction: UserTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return dependencies.database.transaction(async (database) => {
+  return runTransaction(dependencies.database, async (database) => {
     const user = requireAccount(await lockUser(database, id));
     const now = dependencies.clock.getNow();
     return runWrites({ database, user, now, today: getZonedDate(now, user.timeZone) });

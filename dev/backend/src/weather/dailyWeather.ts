@@ -1,4 +1,4 @@
-import type { Coordinates } from '@plotling/backend/adapters/forecast/forecastClient';
+import type { Coordinates } from '@plotling/core/contracts/climate';
 import type { ForecastDay } from '@plotling/core/contracts/forecast';
 import { countDaysBetween, type LocalDate } from '@plotling/core/dates/localDate';
 import { roundToDecimals } from '@plotling/core/units/units';

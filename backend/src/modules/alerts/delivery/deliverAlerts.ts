@@ -8,7 +8,7 @@ import {
 } from '@plotling/core/alerts/alertGroups';
 import { getDeliveryTime } from '@plotling/core/alerts/alertSchedule';
 import type { PushOptions } from '../../../adapters/push/pushSender';
-import type { Database } from '../../../database/connection';
+import { runTransaction, type Database } from '../../../database/connection';
 import type { Dependencies } from '../../../dependencies';
 import { getZonedDate, getZonedHour, getZonedInstant } from '../../../time/timeZones';
 import type { AlertRow } from '../alertRepository';
@@ -105,8 +105,8 @@ async function sendPushes(
  */
 export async function deliverUserAlerts(userIds: string[], dependencies: Dependencies): Promise<void> {
   const { database, clock } = dependencies;
-  await database.transaction((transaction) => assignPushIds(transaction, userIds, clock.getNow()));
-  await database.transaction((transaction) => sendPushes(transaction, userIds, dependencies));
+  await runTransaction(database, (transaction) => assignPushIds(transaction, userIds, clock.getNow()));
+  await runTransaction(database, (transaction) => sendPushes(transaction, userIds, dependencies));
 }
 
 export function deliverAllAlerts(dependencies: Dependencies): Promise<void> {

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { setUpAlertTestApp } from '../../../../test/alertTestApp';
 import { logCare } from '../../../../test/gardenFixtures';
-import { TEST_ENVIRONMENT } from '../../../../test/testApp';
+import { TEST_ENVIRONMENT } from '../../../../test/temporaryDependencies';
 import { enqueueJob } from '../../../jobs/job';
 import { HOUR_MS } from '../../../time/clock';
 import { refreshForecasts } from '../../forecasts/refreshForecasts';

@@ -3,7 +3,7 @@ import { groupByKey } from '@plotling/core/alerts/alertGroups';
 import { getExpiryTime } from '@plotling/core/alerts/alertSchedule';
 import { planAlertChanges, type AlertChange } from '@plotling/core/alerts/planAlertChanges';
 import { getHemisphere } from '@plotling/core/climate/climate';
-import type { Database } from '../../../database/connection';
+import { runTransaction, type Database } from '../../../database/connection';
 import type { Dependencies } from '../../../dependencies';
 import {
   closeAlerts,
@@ -96,7 +96,7 @@ export async function evaluateUserAlerts(transaction: Database, userId: string, 
 export function evaluateAllAlerts({ database, clock }: Dependencies): Promise<void> {
   const cache = new RunCache(clock.getNow());
   return forEachUserBatch((previousId) =>
-    database.transaction(async (transaction) => {
+    runTransaction(database, async (transaction) => {
       const gardeners = await lockGardenersAfter(transaction, previousId, USERS_PER_BATCH);
       await evaluateGardeners(transaction, gardeners, cache);
       return gardeners;

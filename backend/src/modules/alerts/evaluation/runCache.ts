@@ -4,16 +4,11 @@ import type { Weather } from '@plotling/core/alerts/planAlertChanges';
 import { getHemisphere } from '@plotling/core/climate/climate';
 import type { Instant, LocalDate } from '@plotling/core/dates/localDate';
 import type { Database } from '../../../database/connection';
+import { getOrCreate } from '../../../getOrCreate';
 import { getZonedInstant } from '../../../time/timeZones';
 import { findForecasts } from '../../forecasts/forecastRepository';
 import { getZonedCalendar, toWeather, type ZonedCalendar } from '../../forecasts/toWeather';
 import type { Gardener } from './evaluationRepository';
-
-function getOrCreate<Value>(cache: Map<string, Value>, key: string, createValue: () => Value): Value {
-  const value = cache.get(key) ?? createValue();
-  cache.set(key, value);
-  return value;
-}
 
 function getWeatherKey({ forecastCellKey, timeZone }: Gardener): string {
   return `${forecastCellKey} ${timeZone}`;

@@ -1,10 +1,9 @@
 import type { SeasonFigures } from '@plotling/core/contracts/seasonFigures';
 import type { Season } from '@plotling/core/contracts/seasons';
-import { getSeasonDateRange } from '@plotling/core/seasons/seasonDates';
 import { callAiProvider } from '../../../adapters/ai/callAiProvider';
 import type { Dependencies } from '../../../dependencies';
-import { requireRecord } from '../../../http/apiError';
-import { findSeasons, updateSeason } from '../../seasons/seasonRepository';
+import { requireOwnSeason } from '../../seasons/seasonAccess';
+import { updateSeason } from '../../seasons/seasonRepository';
 import { assertFeature } from '../../tiers/tierGuards';
 import type { UserRow } from '../../users/userRepository';
 import { aggregateSeasonFigures } from './seasonFiguresRepository';
@@ -14,17 +13,8 @@ async function loadSeason(
   seasonId: string,
   { database }: Dependencies,
 ): Promise<{ season: Season; figures: SeasonFigures }> {
-  const seasons = await findSeasons(database, user.id);
-  const season = requireRecord(
-    seasons.find(({ id }) => id === seasonId),
-    'Season',
-    seasonId,
-  );
-  const figures = await aggregateSeasonFigures(database, {
-    userId: user.id,
-    ...getSeasonDateRange(season, seasons),
-  });
-  return { season, figures };
+  const { season, dateRange } = await requireOwnSeason({ database, user }, seasonId);
+  return { season, figures: await aggregateSeasonFigures(database, { userId: user.id, ...dateRange }) };
 }
 
 export async function getSeasonFigures(
