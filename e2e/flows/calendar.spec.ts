@@ -39,7 +39,7 @@ test('a retry adds the crop to a chosen bed that changed on another device', asy
   await page.getByRole('radio', { name: /^Salad box/ }).tap();
   await user.put(`/beds/${bed.id}`, { ...bed, widthCells: 5 });
   await getButton(page, 'Add to plan').tap();
-  await expect(page.getByText('20 free cells')).toBeVisible();
+  await expect(page.getByText('20 free squares')).toBeVisible();
 
   await getButton(page, 'Add to plan').tap();
 

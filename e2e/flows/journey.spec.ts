@@ -28,12 +28,13 @@ test('a new user goes from email sign-in to the badge and a planned season', asy
     await getButton(page, 'Start my journey').tap();
   });
   await test.step('step 1', async () => {
-    await addSpotPhoto(page, 'Noon', 'sunWithShadows');
+    await addSpotPhoto(page, 'Noon');
     await getButton(page, 'Check my spot').tap();
     await expect(page.getByText('Your photo shows direct light')).toBeVisible();
     await getButton(page, 'Design my bed').tap();
   });
   await test.step('step 2', async () => {
+    await getButton(page, 'Open the planner').tap();
     await dragCropToCell(page, 'Radish', 0, 0);
     await getButton(page, 'Save bed').tap();
   });
@@ -104,6 +105,7 @@ test('X returns to Today from every step and from the overview', async ({ page, 
 test('X keeps an unsaved bed', async ({ page, backend, openApp }) => {
   await openApp(await createUserAtStep(backend, 2));
   await resumeJourney(page);
+  await getButton(page, 'Open the planner').tap();
   await dragCropToCell(page, 'Radish', 1, 1);
 
   await closeJourney(page);
@@ -157,6 +159,20 @@ test('a crop above the plant limit opens the upgrade sheet in step 3', async ({ 
   await getCropCheckbox(page, 'Lettuce').tap();
 
   await expect(page.getByRole('dialog').getByText('Grower').first()).toBeVisible();
+});
+
+test('a crop planned in winter is planted from the guide in spring', async ({ page, backend, openApp }) => {
+  await backend.setClock('2027-01-08T10:00:00-06:00');
+  const user = await createUserAtStep(backend, 6, { bed: { cropIds: ['radish', 'tomato'] } });
+  await backend.setClock('2027-04-15T10:00:00-05:00');
+  await openApp(user);
+  await resumeJourney(page);
+
+  await getButton(page, 'Show me how').tap();
+  await getButton(page, 'I planted it').tap();
+  await getButton(page, 'Mark as planted').tap();
+
+  await expect(page.getByText(/^Day 1 of about/)).toHaveText(['Day 1 of about 25']);
 });
 
 test('a final harvest logged elsewhere lets step 6 finish', async ({ page, backend, openApp }) => {

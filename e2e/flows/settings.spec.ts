@@ -36,10 +36,21 @@ test('preferences changed offline sync after reconnecting', async ({ page, setOf
     .toMatchObject({ units: 'metric', mutedAlertTypes: ['drought'] });
 });
 
+test('an unsaved zone survives leaving its screen', async ({ page }) => {
+  await getButton(page, /^Zone and frost dates/).tap();
+  await getButton(page, 'Warmer zone').tap();
+
+  await getButton(page, 'Back').tap();
+  await getButton(page, /^Zone and frost dates/).tap();
+
+  await expect(getButton(page, /^Zone 5b/)).toBeVisible();
+});
+
 test('a purchase resumes the blocked action', async ({ page }) => {
-  await getButton(page, /^Support/).tap();
+  await getButton(page, /^Export your data/).tap();
+  const download = page.waitForEvent('download');
 
   await getButton(page, 'Continue with Cultivator').tap();
 
-  await expect(page.getByRole('heading', { name: 'Support', exact: true })).toBeVisible();
+  expect((await download).suggestedFilename()).toMatch(/\.zip$/);
 });

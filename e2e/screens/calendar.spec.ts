@@ -3,11 +3,13 @@ import { getButton, openTab } from '../support/actions';
 import { getCropRow, searchCalendar, selectMonth } from '../support/calendarActions';
 import { captureFullLength, captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { acknowledgeCelebrations } from '../support/gardenScenarios';
 
 test('calendar through the year', async ({ page, backend, openApp }) => {
   await backend.setClock('2027-01-08T10:00:00-06:00');
   const user = await backend.createUser();
   await createBed(user, { cropIds: ['lettuce'] });
+  await acknowledgeCelebrations(user);
   await openApp(user);
   await openTab(page, 'Calendar');
   await expect(page.getByText('Nothing to start in January')).toBeVisible();
@@ -67,6 +69,7 @@ test('bed chooser in a frost-free climate', async ({ page, backend, openApp, set
     lengthCells: 1,
     cropIds: ['mint', 'sage', 'chive'],
   });
+  await acknowledgeCelebrations(user);
   await openApp(user);
   await openTab(page, 'Calendar');
   await captureScreen(page, 'calendar/frost-free');

@@ -15,18 +15,13 @@ import {
 
 const GROWING_BED = { cropIds: ['tomato', 'basil', 'lettuce', 'radish'], plantedOn: '2027-04-15' };
 
-async function waitUntilBadgeBannerCloses(page) {
-  await expect(page.getByTestId('celebration-banner')).toBeVisible();
-  await expect(page.getByTestId('celebration-banner')).toBeHidden();
-}
-
-test('steps 1 and 2', async ({ page, backend, openApp, setOffline }) => {
+test('step 1', async ({ page, backend, openApp, setOffline }) => {
   await openApp(await createUserAtStep(backend, 1));
   await resumeJourney(page);
   await captureScreen(page, 'journey/step-1');
 
-  await addSpotPhoto(page, 'Morning', 'sunWithShadows');
-  await addSpotPhoto(page, 'Noon', 'openSun');
+  await addSpotPhoto(page, 'Morning');
+  await addSpotPhoto(page, 'Noon');
   await getButton(page, 'Increase hours of sun').tap();
   await setOffline(true);
   await getButton(page, 'Check my spot').tap();
@@ -37,9 +32,13 @@ test('steps 1 and 2', async ({ page, backend, openApp, setOffline }) => {
   await getButton(page, 'Retry').tap();
   await expect(page.getByRole('heading', { name: 'Full sun' })).toBeVisible();
   await captureScreen(page, 'journey/step-1-result');
+});
 
-  await getButton(page, 'Design my bed').tap();
-  await waitUntilBadgeBannerCloses(page);
+test('step 2', async ({ page, backend, openApp }) => {
+  await openApp(await createUserAtStep(backend, 2));
+  await resumeJourney(page);
+  await captureScreen(page, 'journey/step-2-lesson');
+  await getButton(page, 'Open the planner').tap();
   await captureScreen(page, 'journey/step-2');
 });
 
@@ -49,6 +48,8 @@ test('overview and step 3', async ({ page, backend, openApp }) => {
   await captureScreen(page, 'journey/step-3');
   await getButton(page, 'Pick for me').tap();
   await captureScreen(page, 'journey/step-3-chosen');
+  await page.getByLabel('Search for a favourite').fill('tomato');
+  await captureScreen(page, 'journey/step-3-search');
   await getButton(page, 'All steps').tap();
   await captureScreen(page, 'journey/overview');
 });
@@ -74,6 +75,25 @@ test('step 6', async ({ page, backend, openApp }) => {
   await captureScreen(page, 'journey/step-6');
 });
 
+test('step 6 in winter', async ({ page, backend, openApp }) => {
+  await backend.setClock('2027-01-08T10:00:00-06:00');
+  await openApp(await createUserAtStep(backend, 6, { bed: { cropIds: GROWING_BED.cropIds } }));
+  await resumeJourney(page);
+  await captureScreen(page, 'journey/step-6-planned');
+});
+
+test('step 6 on planting day', async ({ page, backend, openApp }) => {
+  await openApp(await createUserAtStep(backend, 6, { bed: { cropIds: ['radish', 'basil'] } }));
+  await resumeJourney(page);
+  await captureScreen(page, 'journey/step-6-planting-due');
+  await getButton(page, 'Show me how').tap();
+  await captureScreen(page, 'journey/step-6-planting-guide');
+  await getButton(page, 'I planted it').tap();
+  await getButton(page, 'Mark as planted').tap();
+  await expect(page.getByRole('heading', { name: 'Watch them grow' })).toBeVisible();
+  await captureScreen(page, 'journey/step-6-growing');
+});
+
 test('step 7', async ({ page, backend, openApp }) => {
   await backend.setClock('2027-04-10T10:00:00-05:00');
   const user = await createUserAtStep(backend, 6, { bed: { ...GROWING_BED, plantedOn: '2027-04-10' } });
@@ -86,7 +106,7 @@ test('step 7', async ({ page, backend, openApp }) => {
   await captureScreen(page, 'journey/step-6-harvested');
 
   await getButton(page, 'Finish my journey').tap();
-  await waitUntilBadgeBannerCloses(page);
+  await expect(page.getByText('2028 season')).toBeVisible();
   await captureScreen(page, 'journey/step-7');
   await captureFullLength(page, 'journey/step-7-full');
   await closeJourney(page);

@@ -2,10 +2,12 @@ import { createBed } from '@plotling/backend/test/gardenFixtures';
 import { getButton } from '../support/actions';
 import { captureFullLength, captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
+import { acknowledgeCelebrations } from '../support/gardenScenarios';
 
 test('settings on Free', async ({ page, backend, openApp }) => {
   const user = await backend.createUser();
   await createBed(user, { cropIds: ['tomato', 'basil', 'carrot'] });
+  await acknowledgeCelebrations(user);
   await openApp(user);
   await getButton(page, 'Settings').tap();
   await captureScreen(page, 'settings/free');

@@ -1,9 +1,19 @@
+import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import { createBed, getSuccessBody } from '@plotling/backend/test/gardenFixtures';
-import { createSpotPhoto } from '@plotling/backend/test/spotPhotos';
+import sharp from 'sharp';
 import { getButton } from './actions';
 import { acknowledgeCelebrations } from './gardenScenarios';
 import { waitUntilSheetsClose } from './plannerActions';
+
+const GARDEN_SCENE_PATH = join(
+  import.meta.dirname,
+  '../../mobile/assets/illustrations/scenes/garden-day.svg',
+);
+const SCENE_REGION_BY_TIME = {
+  Morning: { left: 0, top: 98, width: 280, height: 208 },
+  Noon: { left: 80, top: 50, width: 310, height: 230 },
+};
 
 const STEP_TITLES = [
   'Find your spot',
@@ -57,13 +67,14 @@ export async function switchToStep(page, step) {
   await expectStep(page, step);
 }
 
-export async function addSpotPhoto(page, time, sceneName) {
+/** Adds a region of the sunlit garden scene. */
+export async function addSpotPhoto(page, time) {
+  const buffer = await sharp(GARDEN_SCENE_PATH).extract(SCENE_REGION_BY_TIME[time]).jpeg().toBuffer();
   await getButton(page, `${time}: add a photo`).tap();
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Choose from gallery').tap();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'spot.jpg', mimeType: 'image/jpeg', buffer: await createSpotPhoto(sceneName) });
+  await (await fileChooser).setFiles({ name: 'spot.jpg', mimeType: 'image/jpeg', buffer });
+  await expect(getButton(page, `${time}: remove the photo`)).toBeVisible();
   await waitUntilSheetsClose(page);
 }
 

@@ -39,6 +39,12 @@ describe('getMonthEntries', () => {
 
 describe('rankCrops', () => {
   it('includes unsuitable crops for a blank query', () => {
-    expect(rankCrops(' ', buildClimate(), APRIL)).toHaveLength(CROPS.length);
+    expect(rankCrops(' ')).toHaveLength(CROPS.length);
+  });
+
+  it('lists a staple before a quicker but less familiar crop', () => {
+    const cropIds = rankCrops('').map(({ id }) => id);
+
+    expect(cropIds.indexOf('tomato')).toBeLessThan(cropIds.indexOf('garden-cress'));
   });
 });

@@ -1,9 +1,8 @@
-import { CROPS } from '../catalogue/crops';
 import type { Crop } from '../catalogue/cropSchema';
 import { searchCrops } from '../catalogue/searchCrops';
 import type { Climate } from '../contracts/climate';
 import { getMonth, getYear, toLocalDate, type DateRange, type LocalDate } from '../dates/localDate';
-import { recommendCrops } from '../journey/recommendCrops';
+import { CROPS_BY_FAMILIARITY } from '../journey/recommendCrops';
 import { MONTHS_PER_YEAR } from '../dates/durations';
 import { compareStartDates, getPlantingWindows, type PlantingWindow } from './plantingWindows';
 
@@ -34,11 +33,9 @@ export function listCalendarMonths(today: LocalDate): DateRange[] {
   return Array.from({ length: MONTHS_PER_YEAR }, (_, monthOffset) => getCalendarMonth(today, monthOffset));
 }
 
-/** Returns the matches of `query`, best first. A blank query returns every crop, best for a beginner first. */
-export function rankCrops(query: string, climate: Climate, month: DateRange): readonly Crop[] {
-  if (query.trim() !== '') return searchCrops(query);
-  const recommendedCrops = recommendCrops(climate, month.endDate, 'full').map(({ crop }) => crop);
-  return [...new Set([...recommendedCrops, ...CROPS])];
+/** Returns the matches of `query`, best first. A blank query returns every crop, the most familiar first. */
+export function rankCrops(query: string): readonly Crop[] {
+  return query.trim() === '' ? CROPS_BY_FAMILIARITY : searchCrops(query);
 }
 
 function isIndoorsOnly({ windows }: CalendarEntry): boolean {

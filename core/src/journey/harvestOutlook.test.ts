@@ -1,6 +1,6 @@
 import { buildClimate, buildPlant } from '../../test/builders';
 import { expect, it } from 'vitest';
-import { getHarvestOutlook, listUpcomingHarvests } from './harvestOutlook';
+import { getHarvestOutlook, getHarvestPhase, listUpcomingHarvests } from './harvestOutlook';
 
 const climate = buildClimate();
 
@@ -39,4 +39,27 @@ it('lists only the most advanced plant of a crop', () => {
   const plants = ['2027-05-10', '2027-05-01'].map((plantedOn) => buildPlant({ plantedOn }));
 
   expect(listUpcomingHarvests(plants, '2027-05-17', 'north').map(({ plant }) => plant)).toEqual([plants[1]]);
+});
+
+it('prefers a due planting to a harvest that is not due', () => {
+  const plants = [
+    buildPlant({ cropId: 'lettuce', plantedOn: '2027-05-01' }),
+    buildPlant({ cropId: 'tomato', status: 'planned', plantedOn: null }),
+  ];
+
+  expect(getHarvestOutlook(plants, climate, '2027-05-25')).toMatchObject({
+    nextAction: 'plant',
+    cropId: 'tomato',
+  });
+});
+
+it.each([
+  ['planned', null, '2027-01-08'],
+  ['plantingDue', null, '2027-05-01'],
+  ['growing', '2027-05-01', '2027-05-10'],
+  ['harvestDue', '2027-05-01', '2027-05-28'],
+])('is in phase %s for radishes planted on %s, on %s', (expectedPhase, plantedOn, today) => {
+  const plant = buildPlant({ cropId: 'radish', status: plantedOn ? 'growing' : 'planned', plantedOn });
+
+  expect(getHarvestPhase(getHarvestOutlook([plant], climate, today), false)).toBe(expectedPhase);
 });

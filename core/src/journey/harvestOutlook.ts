@@ -19,6 +19,8 @@ interface HarvestOutlook {
   remainingDays: number;
 }
 
+export type HarvestPhase = 'empty' | 'planned' | 'plantingDue' | 'growing' | 'harvestDue' | 'harvested';
+
 function compareRemainingDays(first: { remainingDays: number }, second: { remainingDays: number }): number {
   return first.remainingDays - second.remainingDays;
 }
@@ -45,19 +47,45 @@ export function listUpcomingHarvests(
   );
 }
 
-/** Returns the soonest harvest or, while nothing grows, the soonest planting. */
-export function getHarvestOutlook(
+function findNextPlanting(
+  plants: readonly Plant[],
+  climate: Climate,
+  today: LocalDate,
+): HarvestOutlook | null {
+  const [planting] = plants
+    .filter(({ status }) => status === 'planned')
+    .map(({ cropId }) => ({ cropId, remainingDays: countDaysUntilPlanting(cropId, climate, today) }))
+    .filter(({ remainingDays }) => Number.isFinite(remainingDays))
+    .sort(compareRemainingDays);
+  return planting ? { nextAction: 'plant', ...planting } : null;
+}
+
+function findNextHarvest(
   plants: readonly Plant[],
   climate: Climate,
   today: LocalDate,
 ): HarvestOutlook | null {
   const [harvest] = listUpcomingHarvests(plants, today, getHemisphere(climate.lat));
-  if (harvest)
-    return { nextAction: 'harvest', cropId: harvest.plant.cropId, remainingDays: harvest.remainingDays };
+  return harvest
+    ? { nextAction: 'harvest', cropId: harvest.plant.cropId, remainingDays: harvest.remainingDays }
+    : null;
+}
 
-  const [planting] = plants
-    .map(({ cropId }) => ({ cropId, remainingDays: countDaysUntilPlanting(cropId, climate, today) }))
-    .filter(({ remainingDays }) => Number.isFinite(remainingDays))
-    .sort(compareRemainingDays);
-  return planting ? { nextAction: 'plant', ...planting } : null;
+/** Returns the first that exists of a due harvest, a due planting, the next harvest and the next planting. */
+export function getHarvestOutlook(
+  plants: readonly Plant[],
+  climate: Climate,
+  today: LocalDate,
+): HarvestOutlook | null {
+  const harvest = findNextHarvest(plants, climate, today);
+  const planting = findNextPlanting(plants, climate, today);
+  return [harvest, planting].find((outlook) => outlook?.remainingDays === 0) ?? harvest ?? planting;
+}
+
+export function getHarvestPhase(outlook: HarvestOutlook | null, hasHarvested: boolean): HarvestPhase {
+  if (hasHarvested) return 'harvested';
+  if (!outlook) return 'empty';
+  const isDue = outlook.remainingDays === 0;
+  if (outlook.nextAction === 'plant') return isDue ? 'plantingDue' : 'planned';
+  return isDue ? 'harvestDue' : 'growing';
 }

@@ -1,9 +1,10 @@
 import { CROPS } from '../catalogue/crops';
 import type { Crop } from '../catalogue/cropSchema';
+import { searchCrops } from '../catalogue/searchCrops';
 import type { SunClass } from '../contracts/beds';
 import type { Climate } from '../contracts/climate';
-import type { LocalDate } from '../dates/localDate';
-import { countDaysUntilPlanting, getPlantingSchedule, type PlantingSchedule } from './plantingSchedule';
+import { countDaysBetween, type LocalDate } from '../dates/localDate';
+import { getPlantingSchedule, type PlantingSchedule } from './plantingSchedule';
 import { hasEnoughSun } from './sunClass';
 
 export interface CropRecommendation extends PlantingSchedule {
@@ -22,9 +23,13 @@ const STAPLE_CROP_IDS = new Set([
   'garlic',
   'kale',
   'lettuce',
+  'onion',
   'pea',
+  'pepper',
+  'potato',
   'radish',
   'spinach',
+  'strawberry',
   'swiss-chard',
   'tomato',
   'zucchini',
@@ -48,10 +53,17 @@ export function getBeginnerCost(crop: Crop): number {
   );
 }
 
-function getRankingCost(recommendation: CropRecommendation, climate: Climate, today: LocalDate): number {
+/** Every crop, staples first, each group by `getBeginnerCost`. */
+export const CROPS_BY_FAMILIARITY = [...CROPS].sort(
+  (first, second) =>
+    Number(STAPLE_CROP_IDS.has(second.id)) - Number(STAPLE_CROP_IDS.has(first.id)) ||
+    getBeginnerCost(first) - getBeginnerCost(second),
+);
+
+function getRankingCost(recommendation: CropRecommendation, today: LocalDate): number {
   return (
     getBeginnerCost(recommendation.crop) +
-    countDaysUntilPlanting(recommendation.crop.id, climate, today) +
+    Math.max(0, countDaysBetween(today, recommendation.outdoorWindow.startDate)) +
     (recommendation.hasEnoughSun ? 0 : PENALTY_DAYS.tooLittleSun)
   );
 }
@@ -69,6 +81,14 @@ export function recommendCrops(climate: Climate, today: LocalDate, sunClass: Sun
     .sort(
       (first, second) =>
         Number(second.canPlantNow) - Number(first.canPlantNow) ||
-        getRankingCost(first, climate, today) - getRankingCost(second, climate, today),
+        getRankingCost(first, today) - getRankingCost(second, today),
     );
+}
+
+/** Returns the `recommendations` whose crop matches `query`, best match first. */
+export function searchRecommendations(
+  recommendations: CropRecommendation[],
+  query: string,
+): CropRecommendation[] {
+  return searchCrops(query).flatMap(({ id }) => recommendations.filter(({ crop }) => crop.id === id));
 }

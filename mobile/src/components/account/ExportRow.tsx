@@ -28,7 +28,7 @@ export function ExportRow(): ReactElement {
       <ListRow
         {...rowProps}
         subtitle={t('export.preparing')}
-        trailing={<ActivityIndicator aria-label={t('export.preparing')} color={colors.primary} />}
+        trailing={<ActivityIndicator aria-hidden color={colors.primary} />}
       />
     );
   }

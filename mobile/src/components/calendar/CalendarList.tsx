@@ -6,11 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet } from 'react-native';
 import { useSnapshot } from '../../api/snapshot';
 import { spacing } from '../../theme/spacing';
+import { CardSegment } from '../care/CardSegment';
 import { SCREEN_CONTENT_STYLE } from '../layout/Screen';
 import { Text } from '../ui/Text';
 import type { AddStatus } from './AddIndicator';
 import { CalendarRow } from './CalendarRow';
-import { CardSegment } from './CardSegment';
 
 const SECTION_KEYS = ['inMonth', 'later', 'unsuitable'] as const;
 /** The rendered area, in viewport heights. */
@@ -59,7 +59,7 @@ export function CalendarList({
         )
       }
       ListHeaderComponent={header}
-
+      ListHeaderComponentStyle={styles.header}
       stickySectionHeadersEnabled={false}
       windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
@@ -70,5 +70,6 @@ export function CalendarList({
 
 const styles = StyleSheet.create({
   content: { ...SCREEN_CONTENT_STYLE, gap: spacing.none, paddingTop: spacing.none },
-  sectionHeading: { marginTop: spacing.lg },
+  header: { marginBottom: spacing.md },
+  sectionHeading: { marginBottom: spacing.sm },
 });

@@ -63,7 +63,7 @@ export function AddToBedSheet({ cropId, onClose }: AddToBedSheetProps): ReactEle
       <Button
         label={t(selectedFit.isAlreadyInBed ? 'add.confirmAnother' : 'add.confirm')}
         icon="add"
-        isDisabled={!isOnline || cropId === null}
+        isDisabled={!isOnline}
         isLoading={isSaving}
         onPress={() => addToBed(selectedFit)}
       />

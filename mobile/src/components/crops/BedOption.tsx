@@ -16,6 +16,7 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
+import { describePairing } from './describePairing';
 
 const PREVIEW_HEIGHT = 160;
 const PREVIEW_PLANT_ID = 'preview';
@@ -37,13 +38,11 @@ function listFitNotes({ isAlreadyInBed, hasEnoughSun, pairing }: BedFit, t: TFun
   const notes: FitNote[] = [];
   if (isAlreadyInBed) notes.push({ text: t('add.alreadyInBed'), color: 'text' });
   if (!hasEnoughSun) notes.push({ text: t('add.needsMoreSun'), color: 'warning' });
-  if (pairing) {
-    const { basis, reason, relation } = pairing;
+  if (pairing)
     notes.push({
-      text: basis === 'tradition' ? t('add.traditionalReason', { reason }) : reason,
-      color: relation === 'companion' ? 'primary' : 'danger',
+      text: describePairing(pairing),
+      color: pairing.relation === 'companion' ? 'primary' : 'danger',
     });
-  }
   return notes;
 }
 

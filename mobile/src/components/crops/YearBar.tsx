@@ -3,6 +3,7 @@ import { countRangeDays, MEAN_DAYS_PER_MONTH } from '@plotling/core/calendar/day
 import { getCrop } from '@plotling/core/catalogue/crops';
 import { getDayOfYear } from '@plotling/core/climate/frostDates';
 import { DAYS_PER_YEAR } from '@plotling/core/dates/durations';
+import { getMonth } from '@plotling/core/dates/localDate';
 import { useMemo, type ReactElement } from 'react';
 import { View, type DimensionValue } from 'react-native';
 import { useClimate } from '../../api/snapshot';
@@ -23,7 +24,7 @@ function toYearPercentage(dayCount: number): DimensionValue {
 
 interface YearBarProps {
   cropId: string;
-  /** From 1 to 12. */
+  /** From 1 to 12. The current month gets no highlight, as it holds the mark for today. */
   highlightedMonth?: number;
 }
 
@@ -32,7 +33,8 @@ export function YearBar({ cropId, highlightedMonth }: YearBarProps): ReactElemen
   const styles = useStyles();
   const { colors } = useTheme();
   const climate = useClimate();
-  const dayOfYear = getDayOfYear(useToday().slice(5));
+  const today = useToday();
+  const dayOfYear = getDayOfYear(today.slice(5));
   const segments = useMemo(
     () => getAnnualWindows(getCrop(cropId), climate).flatMap(splitAtNewYear),
     [cropId, climate],
@@ -61,7 +63,7 @@ export function YearBar({ cropId, highlightedMonth }: YearBarProps): ReactElemen
             ))}
         </View>
       ))}
-      {highlightedMonth !== undefined && (
+      {highlightedMonth !== undefined && highlightedMonth !== getMonth(today) && (
         <View
           style={[styles.highlight, { left: toYearPercentage((highlightedMonth - 1) * MEAN_DAYS_PER_MONTH) }]}
         />

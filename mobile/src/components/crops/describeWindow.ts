@@ -5,12 +5,16 @@ import { t } from 'i18next';
 
 const NON_BREAKING_SPACE = '\u00a0';
 
+export function formatNonBreakingDate(date: LocalDate): string {
+  return formatDate(date).replace(' ', NON_BREAKING_SPACE);
+}
+
 /** Returns "Sow outdoors until 9 Jun" for a window that is open on `date`, and otherwise "Transplant from 12 May". */
 export function describeWindow(window: PlantingWindow, date: LocalDate): string {
   const kind = t(`kinds.${window.kind}`, { ns: 'crops' });
   if (isYearRound(window)) return t('window.yearRound', { ns: 'crops', kind });
 
   const isOpen = window.startDate <= date;
-  const dateText = formatDate(isOpen ? window.endDate : window.startDate).replace(' ', NON_BREAKING_SPACE);
+  const dateText = formatNonBreakingDate(isOpen ? window.endDate : window.startDate);
   return t(isOpen ? 'window.until' : 'window.from', { ns: 'crops', kind, date: dateText });
 }

@@ -3,6 +3,7 @@ import type { Bed } from '@plotling/core/contracts/beds';
 import { addPlant, removePlant } from '@plotling/core/planner/editLayout';
 import { toBedPlan } from '@plotling/core/planner/mergeBedPlans';
 import { checkTierLimit } from '@plotling/core/tiers/tiers';
+import { countTierUsage } from '@plotling/core/tiers/upgradeOptions';
 import { useTranslation } from 'react-i18next';
 import { useSaveBedMutation } from '../../api/beds';
 import { getErrorMessage } from '../../api/errorMessages';
@@ -31,7 +32,7 @@ export function useAddToBed({ onAdded, onError }: AddToBedCallbacks): AddToBedAc
   const { mutate: saveBed, isPending } = useSaveBedMutation();
   const { refetch: refetchSnapshot } = useSnapshotQuery();
   const isWithinTierLimit = useSnapshot(({ user, beds }) => {
-    const currentCount = beds.flatMap(({ plants }) => plants).length;
+    const currentCount = countTierUsage(beds).plants;
     return checkTierLimit(user.tier, 'plants', { currentCount, nextCount: currentCount + 1 });
   });
 

@@ -8,7 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
+import { Keyboard, Linking } from 'react-native';
 import { useLocationSearchMutation, type LocationSearch } from '../../api/climate';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -48,12 +48,18 @@ export function LocationForm({ onFound, onChooseZone }: LocationFormProps): Reac
     });
   }
 
+  const settingsAction = { label: t('location.openSettings'), onPress: () => Linking.openSettings() };
   const submitText = handleSubmit(({ query }) => startSearch({ type: 'text', text: query }));
 
   return (
     <>
       {(status === 'denied' || status === 'unavailable') && (
-        <Banner tone="warning" icon="navigate-outline" message={t(`location.${status}`)} />
+        <Banner
+          tone="warning"
+          icon="navigate-outline"
+          message={t(`location.${status}`)}
+          action={status === 'denied' ? settingsAction : undefined}
+        />
       )}
       <FormTextField
         control={control}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { hasGrantedTier, type FinalBillingResult } from '../../api/billing';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { SpotIllustration } from '../illustrations/SpotIllustration';
 import { Banner } from '../ui/Banner';
 import { Column } from '../ui/Column';
@@ -19,15 +20,18 @@ const ILLUSTRATIONS = {
 export function PurchaseResult({ result }: { result: FinalBillingResult }): ReactElement {
   const { t } = useTranslation('plans');
   const tier = getTierName(result.tier);
+  const title = t(`results.${result.outcome}.title`, { tier });
+  const message = t(`results.${result.outcome}.message`, { tier });
+  useAnnouncement(`${title}. ${message}`);
   return (
     <>
-      <Column gap="sm" align="center" aria-live="polite">
+      <Column gap="sm" align="center">
         <SpotIllustration name={ILLUSTRATIONS[result.outcome]} width={ILLUSTRATION_WIDTH} />
         <Text variant="title" role="heading" align="center">
-          {t(`results.${result.outcome}.title`, { tier })}
+          {title}
         </Text>
         <Text color="textMuted" align="center">
-          {t(`results.${result.outcome}.message`, { tier })}
+          {message}
         </Text>
       </Column>
       {hasGrantedTier(result) && (

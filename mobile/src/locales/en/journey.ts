@@ -47,10 +47,10 @@ export const journey = {
   card: {
     eyebrow: 'Your journey · step {{step}} of {{total}}',
     resume: 'Resume your journey at step {{step}} of {{total}}: {{headline}}',
-    due: { harvest: 'Time to check your {{crop}}', plant: 'Time to plant your {{crop}}' },
+    due: { harvest: 'Check your {{crop}}', plant: 'Time to plant {{crop}}' },
     upcoming: {
-      harvest_one: '{{count}} day to {{crop}}',
-      harvest_other: '{{count}} days to {{crop}}',
+      harvest_one: '{{capitalisedCrop}} tomorrow',
+      harvest_other: '{{capitalisedCrop}} in {{count}} days',
       plant: 'Plant {{crop}} from {{date}}',
     },
     collectBadge: 'Your badge is waiting',
@@ -67,16 +67,35 @@ export const journey = {
     addPhoto: '{{time}}: add a photo',
     removePhoto: '{{time}}: remove the photo',
     photo: '{{time}} photo of your spot',
-    hoursTitle: 'Hours of direct sun',
+    hoursTitle: 'Direct sun on a summer day',
     hoursLabel: 'hours of sun',
-    hoursHint: 'On a summer day, how long does sun fall on the ground here? A good guess will do.',
+    hoursHint: 'A good guess will do.',
     assess: 'Check my spot',
     useHoursOnly: 'Continue on hours alone',
+  },
+  bed: {
+    lesson:
+      'A raised bed is a bottomless wooden box of good soil. There is no digging, and far less weeding.',
+    size: {
+      title: 'Start small',
+      text: 'A {{size}} bed is plenty. You can reach the middle without stepping on the soil.',
+    },
+    soil: {
+      title: 'Fill it well',
+      text: 'Build or buy a frame {{cellSize}} deep. Lay cardboard over any grass, then add two parts topsoil to one of compost.',
+    },
+    grid: {
+      title: 'Plan in squares',
+      text: 'Each {{cellSize}} square holds one crop. Not sure what to grow? Leave them empty, and the next step will help.',
+    },
+    openPlanner: 'Open the planner',
   },
   crops: {
     lesson:
       'Start with three to five crops that you like to eat. The easiest and quickest for your spot come first.',
-    zone: 'Zone {{zone}}',
+    conditions: '{{month}} · Zone {{zone}} · {{sunClass}}',
+    search: 'Search for a favourite',
+    noMatches: 'No crop by that name suits your climate and sun. Try another.',
     plantNow: 'Plant now',
     comingUp: 'Coming up',
     outOfSeasonTitle: 'A good time to plan',
@@ -90,7 +109,6 @@ export const journey = {
     perennialFacts: '{{difficulty}} · comes back each year',
     needsMoreSun: 'Would like more sun than this bed gets',
     choose: 'Choose {{crop}}',
-
     pickForMe: 'Pick for me',
     nothingChosen: 'Tap + to choose a crop, or let us pick.',
     chosenCount_one: '{{count}} crop chosen',
@@ -101,7 +119,8 @@ export const journey = {
     noBed: 'Your plants need a bed to go in first.',
   },
   planting: {
-    lesson: 'Fill your bed, rake it level and water it. Mark the squares with strings {{cellSize}} apart.',
+    lesson:
+      'Rake the soil level and mark out {{cellSize}} squares with string. Then plant one crop at a time.',
     cropPlanted: '{{crop}}, planted',
     buy: {
       seed: 'You need a packet of seeds.',
@@ -111,11 +130,14 @@ export const journey = {
       crown: 'You need bare-root or potted plants.',
     },
     planted: 'Planted on {{date}}. Nicely done.',
-
     inSeason: 'Now is a good time. {{supplies}}',
     tooEarlyTitle: 'Wait until about {{date}}',
-    tooEarly: 'The weather will not suit {{crop}} before then.',
-    indoorOption: 'Or raise your own: sow indoors {{dates}}.',
+    tooEarly: 'The weather will not suit {{crop}} before then. {{supplies}}',
+    tooEarlyWithIndoorOption:
+      '{{supplies}} Or raise your own: sow in pots on a bright windowsill, {{dates}}.',
+    frostTitle: 'Wait for the frost to pass',
+    frost: 'A cold night is forecast this week, and it could kill young {{crop}}. {{supplies}}',
+    guideTitle: 'How to plant {{crop}}',
     unsuitable:
       'Your climate is a stretch for {{crop}}. Treat it as an experiment, or swap it for something easier.',
     tipTitle: 'A tip for {{crop}}',
@@ -128,11 +150,11 @@ export const journey = {
       spacing: {
         title: 'Mark the spots',
         text_one: 'One plant goes in the middle of the square. It likes {{spacing}} of room.',
-        text_other: 'Space them {{spacing}} apart, which fits {{count}} plants in a square.',
+        text_other: 'Make {{count}} even marks in the square with a finger, about {{spacing}} apart.',
       },
       seed: {
         title: 'Sow the seeds',
-        text: 'Sow {{depth}} deep, cover, and pat the soil down. If two come up in one spot, snip off the weaker.',
+        text: 'Put a seed or two at each spot, {{depth}} deep. Cover them and pat the soil down.',
       },
       seedling: {
         title: 'Plant them out',
@@ -155,7 +177,7 @@ export const journey = {
         text: 'It grows to about {{height}}. Push in a cane or trellis now, before the roots spread.',
       },
       water: {
-        title: 'Water it in',
+        title: 'Water them in',
         text: 'Use a gentle spray until the soil is soaked. Keep the top damp until you see new growth.',
       },
     },
@@ -170,7 +192,6 @@ export const journey = {
       companion: 'Good company for {{crop}}: {{partners}}',
       antagonist: 'Keep {{crop}} a square away from {{partners}}',
     },
-    tradition: '{{reason}} (Garden tradition, not proven.)',
     noPairings:
       'Some crops help their neighbours, and some share pests. Nothing in your bed clashes, so plant it as drawn.',
     markPlanted: 'I planted it',
@@ -180,11 +201,12 @@ export const journey = {
   },
   routine: {
     lesson: 'A few minutes a day is all it takes. Each of these three jobs appears on Today when it is due.',
-    startsAtPlanting: 'Nothing is planted yet, so these jobs start on the day you plant.',
+    lessonBeforePlanting:
+      'These three jobs take a few minutes each. They start to appear on Today once you plant.',
     howTo: 'How to do each job',
     water: {
       title: 'Watering',
-      text: 'Push a finger into the soil. If it is dry at the first knuckle, soak the soil, not the leaves. Morning is best.',
+      text: 'Push a finger into the soil. If it is dry at the second knuckle, soak the roots and keep the leaves dry. Morning is best.',
     },
     feed: {
       title: 'Feeding',
@@ -197,11 +219,12 @@ export const journey = {
     notifications: {
       title: 'Allow notifications?',
       reasons: {
-        free: 'Paid plans use them to warn you of frost or a dry spell.',
+        free: 'If you ever add frost or drought alerts, they can then reach you in time.',
         grower: 'We can then warn you of a dry spell or a ripe crop while the app is closed.',
         cultivator: 'We can then warn you of frost, dry spells and pests while the app is closed.',
       },
       allow: 'Allow',
+      openSettings: 'Settings',
       granted: 'Notifications are on. You can choose which ones in Settings.',
       denied: 'Notifications are off, so alerts will appear only on Today.',
     },
@@ -209,27 +232,55 @@ export const journey = {
     noPlants: 'Choose your plants, and we will fit a routine to them.',
   },
   harvest: {
-    lesson:
-      'The days are only a guide, so trust what you see. Pick in the cool of the morning, and rinse before you eat.',
+    phases: {
+      empty: {
+        title: 'Pick your first harvest',
+        lesson: 'The quickest crops go from seed to plate in about a month.',
+      },
+      planned: {
+        title: 'Your plan is ready',
+        lesson:
+          'Now the weather has to catch up. Today will show what to prepare, and tell you when to plant.',
+      },
+      plantingDue: {
+        title: 'Time to plant',
+        lesson: 'The season is here. Tap a crop to see how deep and how far apart it goes.',
+      },
+      growing: {
+        title: 'Watch them grow',
+        lesson: 'Keep up your routine on Today, and come back here to see what each crop needs.',
+      },
+      harvestDue: {
+        title: 'Pick your first harvest',
+        lesson:
+          'The days are only a guide, so trust what you see. Pick in the cool of the morning, and rinse before you eat.',
+      },
+      harvested: {
+        title: 'Your harvest is in',
+        lesson: 'You grew that yourself. Enjoy it while it is fresh, then collect your badge.',
+      },
+    },
+    returnToToday: 'Go to Today',
+    openPlantingGuide: 'Show me how',
+    care: 'What it needs now',
+    thinning_one: 'Keep the soil damp. Sprouts can take two weeks. Snip off all but the strongest.',
+    thinning_other:
+      'Keep the soil damp. Sprouts can take two weeks. Snip off extras to leave {{count}} in the square.',
     notPlanted: 'Still to plant',
     progress: 'Day {{day}} of about {{total}}',
     progressLabel: 'Growth of {{crop}}',
-
     ready: 'Day {{day}} · should be ready',
     outOfSeason: 'Waiting for its picking season',
     duration: 'Ready about {{days}} days after planting',
     whenToPick: 'When to pick {{crop}}',
     ripeness: 'How to tell it is ready',
-    log: 'Log harvest',
     logCrop: 'Log harvest: {{crop}}',
     logFirst: 'Log my first harvest',
-    harvestedTitle: 'Your first harvest is in',
-    harvested: 'You grew that yourself.',
-    waiting: 'No rush. Today will tell you when it is time.',
+    waiting: 'No rush. Today counts down to picking time.',
     window: 'Best picked {{dates}}',
     teaserTitle: 'Know the best days to pick',
     teaser: 'Get a dated harvest window for each plant, and an alert when it opens.',
-    emptyTitle: 'Quick crops to start with',
+    emptyTitle: 'Quick crops to try',
     noPlants: 'Plant something to follow its growth here.',
   },
   finish: {

@@ -74,7 +74,7 @@ export const plans = {
   },
   usage: {
     limited: '{{name}}: {{usedCount}} of {{limit}}',
-    unlimited: '{{name}}: {{usedCount}} · no limit',
+    unlimited: '{{name}}: {{usedCount}}',
     overLimit: "You're over this plan's limit. Everything stays, but you can't add more.",
   },
   planChanged: 'Your plan has changed. Pull down on Today to refresh, then try again.',

@@ -11,6 +11,7 @@ export const settings = {
     climate: 'Zone and frost dates',
     frostSummary: 'Zone {{zone}} · frost {{firstFrost}} to {{lastFrost}}',
     frostFreeSummary: 'Zone {{zone}} · frost-free',
+    discard: 'Discard changes',
     saved: 'Saved. Your calendar is up to date.',
   },
   display: { title: 'Display', units: 'Units', appearance: 'Appearance' },

@@ -1,5 +1,5 @@
 import { getCalendarMonth, getMonthEntries, rankCrops } from '@plotling/core/calendar/monthEntries';
-import { isWinter } from '@plotling/core/care/chores';
+import { isWinter } from '@plotling/core/care/winter';
 import { formatMonth } from '@plotling/core/dates/formatDate';
 import { getMonth } from '@plotling/core/dates/localDate';
 import { useMemo, useState, type ReactElement } from 'react';
@@ -35,11 +35,8 @@ export function CalendarScreen(): ReactElement {
 
   const month = useMemo(() => getCalendarMonth(today, monthOffset), [today, monthOffset]);
   const crops = useMemo(
-    () =>
-      rankCrops(query ?? '', climate, month).filter(
-        ({ type }) => typeFilter === 'all' || type === typeFilter,
-      ),
-    [query, typeFilter, climate, month],
+    () => rankCrops(query ?? '').filter(({ type }) => typeFilter === 'all' || type === typeFilter),
+    [query, typeFilter],
   );
   const entries = useMemo(() => getMonthEntries(crops, climate, month), [crops, climate, month]);
   const isMonthEmpty = !query && typeFilter === 'all' && entries.inMonth.length === 0;
@@ -113,7 +110,6 @@ export function CalendarScreen(): ReactElement {
         fromDate={month.startDate}
         savingCropId={savingCropId}
         header={listHeader}
-
         onAdd={addCrop}
         onShowDetails={setDetailCropId}
       />

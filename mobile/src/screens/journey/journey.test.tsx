@@ -45,7 +45,23 @@ describe('step 1', () => {
   });
 });
 
+it('explains raised beds before the planner first opens in step 2', async () => {
+  await renderStep(2);
+
+  await pressButton('Open the planner');
+
+  expect(await screen.findByRole('button', { name: 'Save bed' })).toBeOnTheScreen();
+});
+
 describe('step 3', () => {
+  it('finds a crop by its regional name', async () => {
+    await renderStep(3, { beds: [buildBed()] });
+
+    fireEvent.changeText(screen.getByLabelText('Search for a favourite'), 'aubergine');
+
+    expect(await screen.findByRole('checkbox', { name: 'Choose Eggplant' })).toBeOnTheScreen();
+  });
+
   it('explains that a full bed takes no more crops', async () => {
     await renderStep(3, { beds: [buildBed({ widthCells: 1, lengthCells: 1, plants: [buildPlant()] })] });
 
@@ -68,10 +84,18 @@ describe('step 3', () => {
 it("gives the sowing depth in the user's units in step 4", async () => {
   await renderStep(4, { user: buildUser({ units: 'us' }), ...buildGarden({ cropId: 'radish' }) });
 
-  expect(screen.getByText(/½ in deep/)).toBeOnTheScreen();
+  expect(screen.getByText(/½\sin deep/)).toBeOnTheScreen();
 });
 
 describe('step 6', () => {
+  it('repeats the planting guide when a planned crop is due', async () => {
+    await renderStep(6, buildGarden({ cropId: 'radish', status: 'planned', plantedOn: null }));
+
+    await pressButton('Show me how');
+
+    expect(await screen.findByText('2. Sow the seeds')).toBeOnTheScreen();
+  });
+
   it('shows growth progress without the dated window on the Free tier', async () => {
     await renderStep(6, buildGarden({ cropId: 'radish', plantedOn: '2027-04-30' }));
 

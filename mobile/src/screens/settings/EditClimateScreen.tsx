@@ -4,8 +4,8 @@ import {
   toUserChanges,
   type ClimateDraft,
 } from '@plotling/core/climate/climateDraft';
-import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { StackActions, useNavigation, useNavigationState } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClimateEstimateQuery } from '../../api/climate';
 import { useSaveProfileMutation } from '../../api/profile';
@@ -16,6 +16,7 @@ import { ClimateEditor } from '../../components/onboarding/ClimateEditor';
 import { Button } from '../../components/ui/Button';
 import { ErrorBanner } from '../../components/ui/ErrorBanner';
 import { QueryFallback } from '../../components/ui/QueryFallback';
+import { useDraft } from '../../hooks/useDraft';
 import { useToast } from '../../hooks/useToast';
 import { useRouteParams } from '../../navigation/useRouteParams';
 
@@ -30,7 +31,11 @@ export function EditClimateScreen(): ReactElement {
   const savedCoordinates = user.lat === null || user.lon === null ? null : { lat: user.lat, lon: user.lon };
   const savedEstimateQuery = useClimateEstimateQuery(newEstimate ? null : savedCoordinates);
   const profileSave = useSaveProfileMutation();
-  const [editedDraft, setEditedDraft] = useState<ClimateDraft>();
+  const { lat, lon } = newEstimate ?? user;
+  const [editedDraft, setEditedDraft] = useDraft<ClimateDraft>(`climate:${lat},${lon}`);
+  const followsLocationSearch = useNavigationState(({ routes }) =>
+    routes.some(({ name }) => name === 'ChangeLocation'),
+  );
 
   function getInitialDraft(): ClimateDraft | undefined {
     if (newEstimate) return createClimateDraft(newEstimate);
@@ -38,9 +43,10 @@ export function EditClimateScreen(): ReactElement {
     return savedEstimateQuery.data && restoreClimateDraft(user, savedEstimateQuery.data);
   }
 
-  function returnToSettings(): void {
+  function closeEditor(): void {
     showToast({ message: t('garden.saved') });
-    navigation.dispatch(StackActions.popTo('Settings'));
+    setEditedDraft(undefined);
+    navigation.dispatch(StackActions.pop(followsLocationSearch ? 2 : 1));
   }
 
   const draft = editedDraft ?? getInitialDraft();
@@ -50,8 +56,16 @@ export function EditClimateScreen(): ReactElement {
       <Button
         label={t('common:save')}
         isLoading={profileSave.isPending}
-        onPress={() => profileSave.mutate(toUserChanges(draft), { onSuccess: returnToSettings })}
+        onPress={() => profileSave.mutate(toUserChanges(draft), { onSuccess: closeEditor })}
       />
+      {editedDraft && (
+        <Button
+          label={t('garden.discard')}
+          variant="text"
+          isCompact
+          onPress={() => setEditedDraft(undefined)}
+        />
+      )}
     </>
   );
 

@@ -14,6 +14,7 @@ import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { useToast } from '../../hooks/useToast';
 import { useRouteParams } from '../../navigation/useRouteParams';
+import { SCENE_HEIGHT_RATIO } from './sceneHeightRatio';
 
 export function SignInCodeScreen(): ReactElement {
   const { t } = useTranslation('signIn');
@@ -42,7 +43,7 @@ export function SignInCodeScreen(): ReactElement {
   }
 
   return (
-    <SceneScreen sceneHeightRatio={0.39}>
+    <SceneScreen sceneHeightRatio={SCENE_HEIGHT_RATIO}>
       <Text variant="title" role="heading">
         {t('codeTitle')}
       </Text>

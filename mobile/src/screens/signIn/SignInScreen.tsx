@@ -14,6 +14,7 @@ import { FormTextField } from '../../components/ui/FormTextField';
 import { Row } from '../../components/ui/Row';
 import { Text } from '../../components/ui/Text';
 import { sizes } from '../../theme/spacing';
+import { SCENE_HEIGHT_RATIO } from './sceneHeightRatio';
 
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation(['signIn', 'common']);
@@ -29,7 +30,7 @@ export function SignInScreen(): ReactElement {
   );
 
   return (
-    <SceneScreen sceneHeightRatio={0.39}>
+    <SceneScreen sceneHeightRatio={SCENE_HEIGHT_RATIO}>
       <Row>
         <Logo size={sizes.tile} />
         <Text variant="title" role="heading">

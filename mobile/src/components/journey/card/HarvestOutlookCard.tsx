@@ -1,11 +1,11 @@
 import { getCrop } from '@plotling/core/catalogue/crops';
-import { formatDate } from '@plotling/core/dates/formatDate';
 import { addLocalDays } from '@plotling/core/dates/localDate';
 import { getHarvestOutlook } from '@plotling/core/journey/harvestOutlook';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClimate, useSnapshot } from '../../../api/snapshot';
 import { useToday } from '../../../hooks/useToday';
+import { formatNonBreakingDate } from '../../crops/describeWindow';
 import { useHasHarvested } from '../useHasHarvested';
 import { ResumeCard } from './ResumeCard';
 
@@ -27,10 +27,12 @@ export function HarvestOutlookCard(): ReactElement {
   if (!outlook) return <ResumeCard stepName="harvest" headline={t('titles.harvest')} />;
 
   const { nextAction, cropId, remainingDays } = outlook;
+  const { pluralName } = getCrop(cropId);
   const headline = t(`card.${remainingDays === 0 ? 'due' : 'upcoming'}.${nextAction}`, {
-    crop: getCrop(cropId).pluralName,
+    crop: pluralName,
+    capitalisedCrop: pluralName.charAt(0).toUpperCase() + pluralName.slice(1),
     count: remainingDays,
-    date: formatDate(addLocalDays(today, remainingDays)),
+    date: formatNonBreakingDate(addLocalDays(today, remainingDays)),
   });
   return <ResumeCard stepName="harvest" headline={headline} cropId={cropId} />;
 }

@@ -2,7 +2,7 @@ import type { Crop } from '@plotling/core/catalogue/cropSchema';
 import type { SunClass } from '@plotling/core/contracts/beds';
 import { formatMonth } from '@plotling/core/dates/formatDate';
 import { getMonth } from '@plotling/core/dates/localDate';
-import type { CropRecommendation } from '@plotling/core/journey/recommendCrops';
+import { searchRecommendations, type CropRecommendation } from '@plotling/core/journey/recommendCrops';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClimate } from '../../../api/snapshot';
@@ -10,8 +10,10 @@ import { useToday } from '../../../hooks/useToday';
 import { CropSheet } from '../../crops/CropSheet';
 import { Banner } from '../../ui/Banner';
 import { Row } from '../../ui/Row';
-import { Tag } from '../../ui/Tag';
+import { SearchField } from '../../ui/SearchField';
+import { Text } from '../../ui/Text';
 import { RecommendationSection } from './RecommendationSection';
+import { SeasonNotice } from './SeasonNotice';
 
 interface RecommendationsProps {
   recommendations: CropRecommendation[];
@@ -27,41 +29,32 @@ export function Recommendations({
 }: RecommendationsProps): ReactElement {
   const { t } = useTranslation(['journey', 'common']);
   const { zone } = useClimate();
-  const today = useToday();
+  const month = formatMonth(getMonth(useToday()));
+  const [query, setQuery] = useState('');
   const [openCropId, setOpenCropId] = useState<string | null>(null);
-  const [topRecommendation] = recommendations;
+  const isSearching = query.trim() !== '';
+  const matches = isSearching ? searchRecommendations(recommendations, query) : recommendations;
+  const sectionProps = { onOpenCrop: setOpenCropId, renderControl };
 
   return (
     <>
-      <Row wrap>
-        <Tag icon="calendar" label={formatMonth(getMonth(today))} />
-        <Tag icon="location" tone="info" label={t('crops.zone', { zone })} />
-        <Tag icon="sunny" tone="warning" label={t(`common:sunClasses.${sunClass}`)} />
-      </Row>
-      {!topRecommendation && (
-        <Banner tone="warning" icon="snow" title={t('crops.noCropsTitle')} message={t('crops.noCrops')} />
-      )}
-      {topRecommendation && !topRecommendation.canPlantNow && (
-        <Banner
-          tone="info"
-          icon="time"
-          title={t('crops.outOfSeasonTitle')}
-          message={t('crops.outOfSeason', {
-            month: formatMonth(getMonth(topRecommendation.outdoorWindow.startDate)),
-          })}
-        />
+      <Text variant="eyebrow" color="primary">
+        {t('crops.conditions', { month, zone, sunClass: t(`common:sunClasses.${sunClass}`) })}
+      </Text>
+      <SearchField label={t('crops.search')} value={query} onChangeText={setQuery} />
+      {!isSearching && <SeasonNotice recommendations={recommendations} />}
+      {isSearching && matches.length === 0 && (
+        <Banner tone="info" icon="search" message={t('crops.noMatches')} />
       )}
       <RecommendationSection
+        {...sectionProps}
         title={t('crops.plantNow')}
-        recommendations={recommendations.filter(({ canPlantNow }) => canPlantNow)}
-        onOpenCrop={setOpenCropId}
-        renderControl={renderControl}
+        recommendations={matches.filter(({ canPlantNow }) => canPlantNow)}
       />
       <RecommendationSection
+        {...sectionProps}
         title={t('crops.comingUp')}
-        recommendations={recommendations.filter(({ canPlantNow }) => !canPlantNow)}
-        onOpenCrop={setOpenCropId}
-        renderControl={renderControl}
+        recommendations={matches.filter(({ canPlantNow }) => !canPlantNow)}
       />
       <CropSheet cropId={openCropId} onClose={() => setOpenCropId(null)} />
     </>

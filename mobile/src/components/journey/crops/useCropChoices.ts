@@ -2,6 +2,7 @@ import type { Crop } from '@plotling/core/catalogue/cropSchema';
 import type { Bed, Placement } from '@plotling/core/contracts/beds';
 import { applyCropChoices, selectStarterCrops, type CropChoices } from '@plotling/core/journey/cropChoices';
 import { checkTierLimit } from '@plotling/core/tiers/tiers';
+import { countTierUsage } from '@plotling/core/tiers/upgradeOptions';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../../api/snapshot';
 import { createId } from '../../../device/createId';
@@ -28,7 +29,7 @@ export function useCropChoices(bed: Bed): CropChoiceEditor {
   const showToast = useToast();
   const showUpgradeSheet = useUpgradeSheet();
   const tier = useSnapshot(({ user }) => user.tier);
-  const currentCount = useSnapshot(({ beds }) => beds.flatMap(({ plants }) => plants).length);
+  const currentCount = useSnapshot(({ beds }) => countTierUsage(beds).plants);
   const [choices = NO_CHOICES, setChoices] = useDraft<CropChoices>(`journey:crops:${bed.id}`);
   const placements = applyCropChoices(bed, choices, useHemisphere());
   const freeCellCount = bed.widthCells * bed.lengthCells - placements.length;

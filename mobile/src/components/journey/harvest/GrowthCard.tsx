@@ -9,12 +9,13 @@ import { useHemisphere } from '../../../hooks/useHemisphere';
 import { useToday } from '../../../hooks/useToday';
 import { formatDateRange } from '../../../locales/formatDates';
 import { CropTile } from '../../illustrations/CropTile';
-import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
+import { IconButton } from '../../ui/IconButton';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { GrowthAdvice } from './GrowthAdvice';
 
 interface GrowthCardProps extends UpcomingHarvest {
   onLogHarvest: () => void;
@@ -26,7 +27,7 @@ export function GrowthCard({ plant, remainingDays, onLogHarvest }: GrowthCardPro
   const hasPredictions = useHasFeature('harvestPredictions');
   const harvestWindow = getPlantHarvestWindow(plant, today, useHemisphere());
   const crop = getCrop(plant.cropId);
-  const { dayNumber, daysToMaturity, fraction } = getGrowthProgress(plant, today);
+  const { dayNumber, daysToMaturity, fraction, stage } = getGrowthProgress(plant, today);
   const isReady = remainingDays === 0;
   const tone = isReady ? 'harvest' : 'primary';
 
@@ -59,24 +60,14 @@ export function GrowthCard({ plant, remainingDays, onLogHarvest }: GrowthCardPro
             </Text>
           )}
         </Column>
-      </Row>
-      <Column>
-        <Text variant="labelStrong">{t('harvest.ripeness')}</Text>
-        <Text variant="label" color="textMuted">
-          {crop.guidance.ripeness}
-        </Text>
-      </Column>
-      <Row>
-        <Button
-          label={t('harvest.log')}
+        <IconButton
+          icon="basket-outline"
           accessibilityLabel={t('harvest.logCrop', { crop: crop.name })}
-          icon="basket"
-          variant="tinted"
-          tone={tone}
-          isCompact
+          variant={isReady ? 'filled' : 'outlined'}
           onPress={onLogHarvest}
         />
       </Row>
+      <GrowthAdvice crop={crop} stage={stage} />
     </Card>
   );
 }

@@ -1,7 +1,11 @@
 import { getCropIds } from '@plotling/core/care/plantCycle';
 import { getCrop } from '@plotling/core/catalogue/crops';
 import type { Plant } from '@plotling/core/contracts/plants';
-import { getHarvestOutlook, listUpcomingHarvests } from '@plotling/core/journey/harvestOutlook';
+import {
+  getHarvestOutlook,
+  getHarvestPhase,
+  listUpcomingHarvests,
+} from '@plotling/core/journey/harvestOutlook';
 import { sortByPlantingDate } from '@plotling/core/journey/plantingSchedule';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,70 +13,61 @@ import { useClimate, useHasFeature, useSnapshot } from '../../../api/snapshot';
 import { useHemisphere } from '../../../hooks/useHemisphere';
 import { useToday } from '../../../hooks/useToday';
 import { HarvestSheet } from '../../care/HarvestSheet';
-import { PlantingSheet } from '../../care/PlantingSheet';
 import { Banner } from '../../ui/Banner';
-import { Button } from '../../ui/Button';
 import { LockedTeaser } from '../../ui/LockedTeaser';
-import { FooterNote } from '../FooterNote';
-import { PrerequisiteFooter } from '../PrerequisiteFooter';
+import { PlantingGuideSheet } from '../planting/PlantingGuideSheet';
 import { StepLayout } from '../StepLayout';
 import { useHasHarvested } from '../useHasHarvested';
-import { useJourneyNavigation } from '../useJourneyNavigation';
 import { GrowthCard } from './GrowthCard';
+import { HarvestFooter } from './HarvestFooter';
 import { SuggestedCropList } from './SuggestedCropList';
 import { UnplantedCropList } from './UnplantedCropList';
+
+const ILLUSTRATION_BY_PHASE = {
+  empty: 'step-harvest',
+  planned: 'seasons',
+  plantingDue: 'step-plant',
+  growing: 'step-routine',
+  harvestDue: 'step-harvest',
+  harvested: 'step-harvest',
+} as const;
 
 export function HarvestStep(): ReactElement {
   const { t } = useTranslation('journey');
   const climate = useClimate();
   const today = useToday();
-  const hasHarvested = useHasHarvested();
   const hasPredictions = useHasFeature('harvestPredictions');
-  const { completeStep } = useJourneyNavigation();
   const [plantToHarvest, setPlantToHarvest] = useState<Plant | null>(null);
-  const [plantsToStart, setPlantsToStart] = useState<Plant[]>([]);
+  const [guideCropId, setGuideCropId] = useState<string | null>(null);
 
   const plants = useSnapshot(({ beds }) => beds.flatMap((bed) => bed.plants));
+  const phase = getHarvestPhase(getHarvestOutlook(plants, climate, today), useHasHarvested());
   const upcomingHarvests = listUpcomingHarvests(plants, today, useHemisphere());
   const plannedPlants = sortByPlantingDate(plants, climate, today).filter(
     ({ status }) => status === 'planned',
   );
+  const plannedCropIds = getCropIds(plannedPlants);
   const [nextHarvest] = upcomingHarvests;
-  const [nextPlannedCrop] = getCropIds(plannedPlants).map(getCrop);
-
-  function renderFooter(): ReactElement {
-    if (hasHarvested) {
-      return (
-        <>
-          <Banner
-            tone="harvest"
-            icon="basket"
-            title={t('harvest.harvestedTitle')}
-            message={t('harvest.harvested')}
-          />
-          <Button
-            label={t('openStep.finish')}
-            trailingIcon="arrow-forward"
-            onPress={() => completeStep('harvest')}
-          />
-        </>
-      );
-    }
-    if (plants.length === 0) return <PrerequisiteFooter note={t('harvest.noPlants')} />;
-    const isDue = getHarvestOutlook(plants, climate, today)?.remainingDays === 0;
-    const action = nextHarvest
-      ? { label: t('harvest.logFirst'), onPress: () => setPlantToHarvest(nextHarvest.plant) }
-      : { label: t('planting.markPlanted'), onPress: () => setPlantsToStart(plannedPlants) };
-    return (
-      <>
-        {!isDue && <FooterNote text={t('harvest.waiting')} />}
-        <Button {...action} variant={isDue ? 'filled' : 'tinted'} />
-      </>
-    );
-  }
+  const [nextPlannedCrop] = plannedCropIds.map(getCrop);
+  const unplantedCropList = (
+    <UnplantedCropList title={t('harvest.notPlanted')} cropIds={plannedCropIds} onOpenCrop={setGuideCropId} />
+  );
 
   return (
-    <StepLayout stepName="harvest" lesson={t('harvest.lesson')} footer={renderFooter()}>
+    <StepLayout
+      stepName="harvest"
+      title={t(`harvest.phases.${phase}.title`)}
+      illustration={ILLUSTRATION_BY_PHASE[phase]}
+      lesson={t(`harvest.phases.${phase}.lesson`)}
+      footer={
+        <HarvestFooter
+          phase={phase}
+          onOpenPlantingGuide={() => setGuideCropId(nextPlannedCrop?.id ?? null)}
+          onLogHarvest={() => setPlantToHarvest(nextHarvest?.plant ?? null)}
+        />
+      }
+    >
+      {phase === 'plantingDue' && unplantedCropList}
       {upcomingHarvests.map((harvest) => (
         <GrowthCard
           key={harvest.plant.id}
@@ -80,7 +75,7 @@ export function HarvestStep(): ReactElement {
           onLogHarvest={() => setPlantToHarvest(harvest.plant)}
         />
       ))}
-      <UnplantedCropList title={t('harvest.notPlanted')} cropIds={getCropIds(plannedPlants)} />
+      {phase !== 'plantingDue' && unplantedCropList}
       {!nextHarvest && nextPlannedCrop && (
         <Banner
           tone="harvest"
@@ -89,7 +84,7 @@ export function HarvestStep(): ReactElement {
           message={nextPlannedCrop.guidance.ripeness}
         />
       )}
-      {plants.length === 0 && <SuggestedCropList />}
+      {!nextHarvest && (phase === 'empty' || phase === 'harvested') && <SuggestedCropList />}
       {nextHarvest && !hasPredictions && (
         <LockedTeaser
           feature="harvestPredictions"
@@ -100,7 +95,10 @@ export function HarvestStep(): ReactElement {
         />
       )}
       <HarvestSheet plant={plantToHarvest} onClose={() => setPlantToHarvest(null)} />
-      <PlantingSheet plants={plantsToStart} onClose={() => setPlantsToStart([])} />
+      <PlantingGuideSheet
+        plants={plannedPlants.filter(({ cropId }) => cropId === guideCropId)}
+        onClose={() => setGuideCropId(null)}
+      />
     </StepLayout>
   );
 }

@@ -1,29 +1,31 @@
 import { findNextOutdoorWindow } from '@plotling/core/calendar/plantingWindows';
 import { getCrop } from '@plotling/core/catalogue/crops';
 import type { Crop } from '@plotling/core/catalogue/cropSchema';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClimate } from '../../../api/snapshot';
 import { useToday } from '../../../hooks/useToday';
-import { CropSheet } from '../../crops/CropSheet';
 import { describeWindow } from '../../crops/describeWindow';
 import { CropTile } from '../../illustrations/CropTile';
 import { Section } from '../../layout/Section';
 import { ListCard } from '../../ui/ListCard';
 import { ListRow } from '../../ui/ListRow';
 
+interface UnplantedCropListProps {
+  title: string;
+  cropIds: string[];
+  onOpenCrop: (cropId: string) => void;
+}
+
 /** Says when each crop can be planted and how long it then takes. */
 export function UnplantedCropList({
   title,
   cropIds,
-}: {
-  title: string;
-  cropIds: string[];
-}): ReactElement | null {
+  onOpenCrop,
+}: UnplantedCropListProps): ReactElement | null {
   const { t } = useTranslation('journey');
   const climate = useClimate();
   const today = useToday();
-  const [openCropId, setOpenCropId] = useState<string | null>(null);
 
   function describeTiming(crop: Crop): string {
     const window = findNextOutdoorWindow(crop, climate, today);
@@ -41,11 +43,10 @@ export function UnplantedCropList({
             title={crop.name}
             subtitle={describeTiming(crop)}
             leading={<CropTile cropId={crop.id} />}
-            onPress={() => setOpenCropId(crop.id)}
+            onPress={() => onOpenCrop(crop.id)}
           />
         ))}
       </ListCard>
-      <CropSheet cropId={openCropId} onClose={() => setOpenCropId(null)} />
     </Section>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Section } from '../../layout/Section';
 import { Banner } from '../../ui/Banner';
-import { PairingGroupCard } from './PairingGroupCard';
+import { NeighbourGroupCard } from './NeighbourGroupCard';
 
 export function NeighbourSection({ cropIds }: { cropIds: string[] }): ReactElement {
   const { t } = useTranslation('journey');
@@ -12,10 +12,10 @@ export function NeighbourSection({ cropIds }: { cropIds: string[] }): ReactEleme
   return (
     <Section title={t('planting.neighbours')}>
       {companionGroups.map((group) => (
-        <PairingGroupCard key={group.cropId} group={group} relation="companion" />
+        <NeighbourGroupCard key={group.cropId} group={group} relation="companion" />
       ))}
       {antagonistGroups.map((group) => (
-        <PairingGroupCard key={group.cropId} group={group} relation="antagonist" />
+        <NeighbourGroupCard key={group.cropId} group={group} relation="antagonist" />
       ))}
       {companionGroups.length + antagonistGroups.length === 0 && (
         <Banner tone="primary" icon="heart" message={t('planting.noPairings')} />

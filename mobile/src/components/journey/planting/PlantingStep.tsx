@@ -4,7 +4,7 @@ import { getCrop } from '@plotling/core/catalogue/crops';
 import type { Plant } from '@plotling/core/contracts/plants';
 import { findJourneyBedWithPlants } from '@plotling/core/journey/journeyBed';
 import { sortByPlantingDate } from '@plotling/core/journey/plantingSchedule';
-import { CELL_SIZE_CM, formatLength } from '@plotling/core/units/units';
+import { formatCellLength } from '@plotling/core/planner/shoppingList';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClimate, useSnapshot, useUnits } from '../../../api/snapshot';
@@ -25,7 +25,7 @@ export function PlantingStep(): ReactElement {
   const climate = useClimate();
   const today = useToday();
   const bed = useSnapshot(findJourneyBedWithPlants);
-  const lesson = t('planting.lesson', { cellSize: formatLength(CELL_SIZE_CM, useUnits()) });
+  const lesson = t('planting.lesson', { cellSize: formatCellLength(1, useUnits()) });
   const [selectedCropId, setSelectedCropId] = useState<string | null>(null);
   const [sheetPlants, setSheetPlants] = useState<Plant[]>([]);
 
@@ -63,7 +63,7 @@ export function PlantingStep(): ReactElement {
         selectedCropId={crop.id}
         onSelect={setSelectedCropId}
       />
-      <PlantingTiming crop={crop} plantedOn={plant.plantedOn} />
+      <PlantingTiming plant={plant} />
       <TechniqueList crop={crop} />
       <NeighbourSection cropIds={getCropIds(plants)} />
       <BedPreview title={t('planting.mapTitle')} layout={bed} caption={t('planting.mapCaption')} />

@@ -1,68 +1,67 @@
-import type { Crop } from '@plotling/core/catalogue/cropSchema';
+import { getPlantingTodos } from '@plotling/core/care/preparation';
+import { getCrop } from '@plotling/core/catalogue/crops';
+import type { Plant } from '@plotling/core/contracts/plants';
 import { formatDate } from '@plotling/core/dates/formatDate';
-import type { LocalDate } from '@plotling/core/dates/localDate';
 import { getPlantingSchedule } from '@plotling/core/journey/plantingSchedule';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useClimate } from '../../../api/snapshot';
+import { useClimate, useSnapshot } from '../../../api/snapshot';
 import { useToday } from '../../../hooks/useToday';
 import { formatDateRange } from '../../../locales/formatDates';
 import { describeWindow } from '../../crops/describeWindow';
 import { Banner } from '../../ui/Banner';
 
-/** Says when to plant `crop` and what to buy. `plantedOn` is null while it is planned. */
-export function PlantingTiming({
-  crop,
-  plantedOn,
-}: {
-  crop: Crop;
-  plantedOn: LocalDate | null;
-}): ReactElement {
+/** Agrees with the planting task on Today. */
+function useIsDelayedByFrost(plant: Plant): boolean {
+  const climate = useClimate();
+  const today = useToday();
+  return useSnapshot(({ beds, forecast }) =>
+    beds
+      .filter(({ id }) => id === plant.bedId)
+      .flatMap((bed) => getPlantingTodos({ ...bed, plants: [plant] }, climate, forecast, today))
+      .some(({ isDelayedByFrost }) => isDelayedByFrost),
+  );
+}
+
+/** Says when `plant` went into the bed, or else when it can and what to buy. */
+export function PlantingTiming({ plant }: { plant: Plant }): ReactElement {
   const { t } = useTranslation('journey');
   const today = useToday();
+  const crop = getCrop(plant.cropId);
   const schedule = getPlantingSchedule(crop, useClimate(), today);
-  const supplies = t(`planting.buy.${crop.startsFrom}`);
+  const isDelayedByFrost = useIsDelayedByFrost(plant);
+  const values = { crop: crop.pluralName, supplies: t(`planting.buy.${crop.startsFrom}`) };
 
-  if (plantedOn) {
-    return (
-      <Banner
-        tone="primary"
-        icon="checkmark-circle"
-        message={t('planting.planted', { date: formatDate(plantedOn) })}
-      />
-    );
+  if (plant.plantedOn) {
+    const date = formatDate(plant.plantedOn);
+    return <Banner tone="primary" icon="checkmark-circle" message={t('planting.planted', { date })} />;
   }
-  if (!schedule) {
-    return (
-      <Banner
-        tone="warning"
-        icon="thermometer"
-        message={t('planting.unsuitable', { crop: crop.pluralName })}
-      />
-    );
-  }
+  if (!schedule)
+    return <Banner tone="warning" icon="thermometer" message={t('planting.unsuitable', values)} />;
+
   const { outdoorWindow, indoorWindow } = schedule;
-  if (schedule.canPlantNow) {
+  if (!schedule.canPlantNow) {
+    const title = t('planting.tooEarlyTitle', { date: formatDate(outdoorWindow.startDate) });
+    const message = indoorWindow
+      ? t('planting.tooEarlyWithIndoorOption', { ...values, dates: formatDateRange(indoorWindow) })
+      : t('planting.tooEarly', values);
+    return <Banner tone="warning" icon="time" title={title} message={message} />;
+  }
+  if (isDelayedByFrost)
     return (
       <Banner
-        tone="primary"
-        icon="leaf"
-        title={describeWindow(outdoorWindow, today)}
-        message={t('planting.inSeason', { supplies })}
+        tone="info"
+        icon="snow"
+        title={t('planting.frostTitle')}
+        message={t('planting.frost', values)}
       />
     );
-  }
-  const sentences = [
-    t('planting.tooEarly', { crop: crop.pluralName }),
-    supplies,
-    indoorWindow && t('planting.indoorOption', { dates: formatDateRange(indoorWindow) }),
-  ];
   return (
     <Banner
-      tone="warning"
-      icon="time"
-      title={t('planting.tooEarlyTitle', { date: formatDate(outdoorWindow.startDate) })}
-      message={sentences.filter(Boolean).join(' ')}
+      tone="primary"
+      icon="leaf"
+      title={describeWindow(outdoorWindow, today)}
+      message={t('planting.inSeason', values)}
     />
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import { useNotificationPermission } from '../../../api/pushes';
 import { useSnapshot } from '../../../api/snapshot';
 import { Banner } from '../../ui/Banner';
@@ -12,8 +13,16 @@ export function NotificationPrompt(): ReactElement | null {
   if (permission === undefined) return null;
   if (permission === 'granted')
     return <Banner tone="primary" icon="notifications" message={t('routine.notifications.granted')} />;
-  if (permission === 'denied')
-    return <Banner tone="warning" icon="notifications-off" message={t('routine.notifications.denied')} />;
+  if (permission === 'denied') {
+    return (
+      <Banner
+        tone="warning"
+        icon="notifications-off"
+        message={t('routine.notifications.denied')}
+        action={{ label: t('routine.notifications.openSettings'), onPress: () => Linking.openSettings() }}
+      />
+    );
+  }
   return (
     <Banner
       tone="info"

@@ -31,6 +31,7 @@ export function SpotPhotoSlot({ time, photoId, onAdd, onRemove }: SpotPhotoSlotP
         <View>
           <Image
             source={{ uri: photos.getPhotoUri(photoId) }}
+            accessible
             accessibilityLabel={t('spot.photo', { time })}
             style={styles.frame}
           />

@@ -13,17 +13,17 @@ const HORIZON_Y = HEIGHT - 1;
 const SUN_RADIUS = 11;
 const LOGO_SIZE = 44;
 
-/** Returns the middle `share` (0 to 1) of the sun's parabola as an SVG path. */
-function buildArcPath(share: number): string {
-  const halfWidth = ARC_HALF_WIDTH * share;
-  const depth = (HORIZON_Y - APEX_Y) * share ** 2;
+/** Returns the middle `fraction` (0 to 1) of the sun's parabola as an SVG path. */
+function buildArcPath(fraction: number): string {
+  const halfWidth = ARC_HALF_WIDTH * fraction;
+  const depth = (HORIZON_Y - APEX_Y) * fraction ** 2;
   return `M${CENTRE_X - halfWidth} ${APEX_Y + depth}Q${CENTRE_X} ${APEX_Y - depth} ${CENTRE_X + halfWidth} ${APEX_Y + depth}`;
 }
 
-/** The sun's path over a bed. `sunnyShare` (0 to 1) is the part of the day that is drawn as lit. */
-export function SunArc({ sunnyShare }: { sunnyShare: number }): ReactElement {
+/** The sun's path over a bed. `sunnyFraction` (0 to 1) is the part of the day that is drawn as lit. */
+export function SunArc({ sunnyFraction }: { sunnyFraction: number }): ReactElement {
   const { colors } = useTheme();
-  const sunnyPath = buildArcPath(sunnyShare);
+  const sunnyPath = buildArcPath(sunnyFraction);
   return (
     <View aria-hidden>
       <Svg
@@ -33,7 +33,7 @@ export function SunArc({ sunnyShare }: { sunnyShare: number }): ReactElement {
         preserveAspectRatio="xMidYMax meet"
       >
         <Path
-          d={`${sunnyPath}V${HORIZON_Y}H${CENTRE_X - ARC_HALF_WIDTH * sunnyShare}Z`}
+          d={`${sunnyPath}V${HORIZON_Y}H${CENTRE_X - ARC_HALF_WIDTH * sunnyFraction}Z`}
           fill={colors.warningTint}
         />
         <Path

@@ -20,7 +20,7 @@ export function SunHoursCard({
   return (
     <Card gap="xs" style={styles.card}>
       <Text variant="bodyStrong">{t('spot.hoursTitle')}</Text>
-      <SunArc sunnyShare={Math.min(hours / MAXIMUM_SUN_HOURS, 1)} />
+      <SunArc sunnyFraction={Math.min(hours / MAXIMUM_SUN_HOURS, 1)} />
       <Stepper
         accessibilityLabel={t('spot.hoursLabel')}
         value={hours}

@@ -11,7 +11,7 @@ interface SpotFormValues {
   photoIdByTime: PhotoIdByTime;
 }
 
-interface SpotForm {
+export interface SpotForm {
   values: SpotFormValues;
   /** Null until the current `values` have been assessed. */
   result: SpotResult | null;

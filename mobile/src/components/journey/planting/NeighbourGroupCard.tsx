@@ -1,9 +1,10 @@
 import { getCrop } from '@plotling/core/catalogue/crops';
 import type { Pairing } from '@plotling/core/catalogue/pairings';
-import { getGroupCropIds, type PairingGroup } from '@plotling/core/journey/companionGroups';
+import { getGroupCropIds, type NeighbourGroup } from '@plotling/core/journey/companionGroups';
 import { formatList } from '@plotling/core/text/formatList';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { describePairing } from '../../crops/describePairing';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -15,21 +16,17 @@ const STYLE_BY_RELATION = {
   antagonist: { icon: 'warning', tone: 'danger' },
 } as const;
 
-export function PairingGroupCard({
+export function NeighbourGroupCard({
   group,
   relation,
 }: {
-  group: PairingGroup;
+  group: NeighbourGroup;
   relation: Pairing['relation'];
 }): ReactElement {
   const { t } = useTranslation('journey');
   const { icon, tone } = STYLE_BY_RELATION[relation];
   const partners = formatList(group.partners.map(({ cropId }) => getCrop(cropId).pluralName));
-  const reasons = new Set(
-    group.partners.map(({ pairing: { reason, basis } }) =>
-      basis === 'tradition' ? t('planting.tradition', { reason }) : reason,
-    ),
-  );
+  const reasons = new Set(group.partners.map(({ pairing }) => describePairing(pairing)));
   return (
     <Card tone={tone} gap="xs">
       <Row justify="space-between">

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { SpotIllustration, type SpotName } from '../illustrations/SpotIllustration';
+import { Row } from '../ui/Row';
+import { Text } from '../ui/Text';
+import { useIllustrationWidth } from './useIllustrationWidth';
+
+export interface StepIntroductionProps {
+  title: string;
+  illustration: SpotName;
+  /** A few sentences beside the drawing. */
+  lesson: string;
+}
+
+export function StepIntroduction({ title, illustration, lesson }: StepIntroductionProps): ReactElement {
+  const illustrationWidth = useIllustrationWidth();
+  return (
+    <>
+      <Text variant="title" role="heading">
+        {title}
+      </Text>
+      <Row gap="md">
+        <SpotIllustration name={illustration} width={illustrationWidth} />
+        <Text variant="label" color="textMuted" fill>
+          {lesson}
+        </Text>
+      </Row>
+    </>
+  );
+}
