@@ -16,7 +16,7 @@ test('acceptance check 7: a frost push opens its alert, which the user confirms'
   expect(pushes.filter(({ title }) => title.startsWith('Frost'))).toHaveLength(1);
 
   await openApp(user);
-  await getButton(page, 'Turn on').tap();
+  await getButton(page, /^Turn on notifications/).tap();
   await getButton(page, 'Notification: Frost on Tuesday night, 34 °F').tap();
   await expect(page.getByRole('img', { name: /The low is 34 °F around 5 am/ })).toBeVisible();
   await getButton(page, "I've covered them").tap();

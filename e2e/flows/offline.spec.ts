@@ -12,7 +12,7 @@ test.beforeEach(async ({ backend }) => {
 });
 
 function getWaterTask(page) {
-  return page.getByRole('checkbox', { name: /^Water Kitchen bed/ });
+  return page.getByRole('checkbox', { name: /^Water the Kitchen bed/ });
 }
 
 function waitForSavedCache(page) {

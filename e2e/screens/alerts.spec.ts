@@ -36,7 +36,7 @@ test('frost', async ({ page, backend, openApp }) => {
   await captureFullLength(page, 'alerts/frost-full');
 
   await getButton(page, 'Back').tap();
-  await getButton(page, 'Turn on').tap();
+  await getButton(page, /^Turn on notifications/).tap();
   await expect(getButton(page, /^Notification: Frost/)).toBeVisible();
   await captureViewport(page, 'alerts/push-banner');
 });

@@ -143,6 +143,21 @@ test('progress with three southern seasons', async ({ page, backend, openApp }) 
   await captureScreen(page, 'progress/comparison-pickers');
 });
 
+test('progress that is still loading', async ({ page, backend, openApp }) => {
+  await page.route(`${backend.url}/badges`, () => {});
+  await openApp(await backend.createUser());
+  await openTab(page, 'Progress');
+  await captureScreen(page, 'progress/loading');
+});
+
+test('progress that is first opened offline', async ({ page, backend, openApp, setOffline }) => {
+  await openApp(await backend.createUser());
+  await setOffline(true);
+  await openTab(page, 'Progress');
+  await expect(page.getByText('No signal here')).toBeVisible();
+  await captureScreen(page, 'progress/offline');
+});
+
 test('progress that fails to load', async ({ page, backend, openApp }) => {
   await page.route(`${backend.url}/badges`, (route) =>
     route.fulfill({

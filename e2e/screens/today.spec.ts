@@ -18,7 +18,7 @@ test('Today with tasks', async ({ page, backend, openApp, setOffline }) => {
   await captureScreen(page, 'today/tasks');
   await captureFullLength(page, 'today/tasks-full');
 
-  await getButton(page, 'Options for Water Kitchen bed').tap();
+  await getButton(page, 'Options for Water the Kitchen bed').tap();
   await captureScreen(page, 'today/task-sheet');
   await closeSheet(page);
 
@@ -58,13 +58,47 @@ test('Today in late winter, before planting', async ({ page, backend, openApp })
   await captureScreen(page, 'today/planting-sheet');
 });
 
+test('Today in a new year, with plants that nobody ended', async ({ page, backend, openApp }) => {
+  const user = await backend.createUser({ tier: 'cultivator' });
+  await createTendedGarden(user);
+  await backend.setClock('2028-01-11T10:00:00-06:00');
+  await backend.post('/dev/jobs/alerts');
+  await openApp(user);
+  await captureFullLength(page, 'today/winter-full');
+
+  await getButton(page, /^Check for finished plants/)
+    .first()
+    .tap();
+  await page.getByRole('checkbox', { name: 'Tomato' }).tap();
+  await captureScreen(page, 'today/clearing-sheet');
+  await closeSheet(page);
+
+  await getButton(page, /^Frost tonight/).tap();
+  await captureFullLength(page, 'alerts/frost-winter-full');
+});
+
+test('Today without a location', async ({ page, backend, openApp }) => {
+  await openApp(await backend.createUser({ profile: { zone: '6b' } }));
+  await getButton(page, /^Add a location/).waitFor();
+  await captureFullLength(page, 'today/no-location-full');
+});
+
+test('Today when its first request fails', async ({ page, backend, openApp }) => {
+  await page.route(`${backend.url}/today`, (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await openApp(await backend.createUser());
+  await getButton(page, 'Retry').waitFor();
+  await captureScreen(page, 'today/error');
+});
+
 test('Today with a rejected entry', async ({ page, backend, openApp }) => {
   const user = await backend.createUser();
   const bed = await createWateredBed(user);
   await setWeather(backend);
   await acknowledgeCelebrations(user);
   await openApp(user);
-  await getButton(page, 'Options for Water Kitchen bed').tap();
+  await getButton(page, 'Options for Water the Kitchen bed').tap();
   await saveRoutine(user, bed.id, []);
   await getButton(page, '3 days').tap();
   await getButton(page, 'Review').tap();

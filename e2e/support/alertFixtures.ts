@@ -9,7 +9,7 @@ export const FROST_TONIGHT = { dailyMinTemperatureC: [6, 1, 7, 9, 11, 12, 12, 13
 export const DRY_SPELL = { dailyRainMm: [0, 0, 0, 0, 0, 0, 0, 0, 0, 6] };
 
 /** Values that `forecast` omits are mild and showery. */
-async function setForecast(backend, forecast = {}) {
+export async function setForecast(backend, forecast = {}) {
   getSuccessBody(
     await backend.put('/dev/forecast', {
       dailyMinTemperatureC: MILD_MINIMA_C,
@@ -17,6 +17,12 @@ async function setForecast(backend, forecast = {}) {
       ...forecast,
     }),
   );
+}
+
+export async function dismissPestAlerts(user) {
+  for (const { id, type } of getSuccessBody(await user.get('/alerts'))) {
+    if (type === 'pest') await user.patch(`/alerts/${id}`, { state: 'dismissed' });
+  }
 }
 
 /** Returns a user whose garden has been through one alert run. Pest alerts are dismissed unless `keepsPests` is set. */
@@ -28,9 +34,7 @@ export async function createAlertedUser(
   const user = await backend.createUser({ tier });
   const bed = await createBed(user, { cropIds: ['basil', 'tomato'], plantedOn: '2027-05-05', ...bedFields });
   getSuccessBody(await backend.post('/dev/jobs/alerts'));
-  for (const { id, type } of getSuccessBody(await user.get('/alerts'))) {
-    if (type === 'pest' && !keepsPests) await user.patch(`/alerts/${id}`, { state: 'dismissed' });
-  }
+  if (!keepsPests) await dismissPestAlerts(user);
   await acknowledgeCelebrations(user);
   return { ...user, bed };
 }

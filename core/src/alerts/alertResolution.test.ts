@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { buildAlert } from '../../test/alertBuilders';
 import { buildCareLogInput } from '../../test/builders';
-import { getResolvingCare, isResolvedByCare } from './alertResolution';
+import { isResolvedByCare } from './alertResolution';
+import { getResolvingCare } from './resolvingCare';
 
 const period = { startDate: '2027-05-01', endDate: '2027-05-31' };
 const alertByType = {
@@ -16,7 +17,7 @@ const alertByType = {
 it.each(['drought', 'pest', 'fertiliser'])(
   'resolves a %s alert with the care that its action logs',
   (type) => {
-    const [care] = getResolvingCare([alertByType[type]]);
+    const [care] = getResolvingCare([alertByType[type]], []);
 
     expect(isResolvedByCare(alertByType[type], buildCareLogInput(care))).toBe(true);
   },

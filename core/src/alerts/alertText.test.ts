@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildAlert, buildNight } from '../../test/alertBuilders';
 import { buildPlant } from '../../test/builders';
-import { describeAlert, formatCropNames } from './alertText';
+import { describeAlert } from './alertText';
 import { getAnomalyAlert } from './anomaly';
 import { getFrostDetails } from './frost';
 
@@ -23,8 +23,12 @@ it('says when a newer forecast has no frost', () => {
   );
 });
 
-it('shortens a long list of crops', () => {
-  expect(formatCropNames(plants)).toBe('basil, cucumbers, peppers and 2 other crops');
+it('promises blooms, not flavour, for a flower', () => {
+  const details = { type: 'harvest', startDate: '2027-07-01', endDate: '2027-07-16' };
+
+  expect(buildAlert({ details, plants: [buildPlant({ cropId: 'zinnia' })] }).message).toContain(
+    'best blooms',
+  );
 });
 
 it('names the most confident finding of a photo', () => {

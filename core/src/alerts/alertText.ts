@@ -1,31 +1,15 @@
 import { getCrop } from '../catalogue/crops';
 import { getPest } from '../catalogue/pests';
 import type { Alert, AlertDetails, AlertPlant } from '../contracts/alerts';
-import { formatDate, formatMonth, formatWeekday } from '../dates/formatDate';
+import { formatDate, formatHour, formatMonth, formatWeekday } from '../dates/formatDate';
 import { getMonth } from '../dates/localDate';
 import { getFindingGuide } from '../photos/findings';
-import { formatList } from '../text/formatList';
+import { formatCropNames } from '../text/formatCropNames';
 import { formatTemperature, type UnitSystem } from '../units/units';
 import { isFrostTemperature } from '../weather/thresholds';
 
-const MAXIMUM_NAMED_CROP_COUNT = 4;
-
 export type AlertContent = Pick<Alert, 'details' | 'plants'>;
 export type AlertText = Pick<Alert, 'title' | 'message'>;
-
-/** Returns "5 am" for 5 and "noon" for 12. */
-export function formatHour(hour: number): string {
-  if (hour % 12 === 0) return hour === 0 ? 'midnight' : 'noon';
-  return `${hour % 12} ${hour < 12 ? 'am' : 'pm'}`;
-}
-
-/** Returns "basil and tomatoes". More than `maximumCount` crops end in "3 other crops". */
-export function formatCropNames(plants: AlertPlant[], maximumCount = MAXIMUM_NAMED_CROP_COUNT): string {
-  const names = [...new Set(plants.map(({ cropId }) => getCrop(cropId).pluralName))].sort();
-  if (names.length <= maximumCount) return formatList(names);
-  const listedNames = names.slice(0, maximumCount - 1);
-  return formatList([...listedNames, `${names.length - listedNames.length} other crops`]);
-}
 
 function describeFrost(details: AlertDetails<'frost'>, crops: string, units: UnitSystem): AlertText {
   const night = `${formatWeekday(details.nightDate)} night`;
@@ -51,14 +35,16 @@ function describeDrought(
   const heat = highsC.length > 0 ? `, with highs up to ${formatTemperature(Math.max(...highsC), units)}` : '';
   return {
     title: `${days.length} dry days from ${formatWeekday(startDate)}`,
-    message: `Water your ${crops} deeply. It stays dry until ${formatDate(endDate)}${heat}.`,
+    message: `Water your ${crops} deeply. No real rain is due through ${formatDate(endDate)}${heat}.`,
   };
 }
 
-function describeHarvest({ startDate, endDate }: AlertDetails<'harvest'>, crops: string): AlertText {
+function describeHarvest({ startDate, endDate }: AlertDetails<'harvest'>, plants: AlertPlant[]): AlertText {
+  const crops = formatCropNames(plants);
+  const quality = plants.every(({ cropId }) => getCrop(cropId).type === 'flower') ? 'blooms' : 'flavour';
   return {
     title: `Time to harvest your ${crops}`,
-    message: `Pick your ${crops} between ${formatDate(startDate)} and ${formatDate(endDate)} for the best flavour.`,
+    message: `Pick your ${crops} between ${formatDate(startDate)} and ${formatDate(endDate)} for the best ${quality}.`,
   };
 }
 
@@ -84,7 +70,7 @@ function describeAnomaly(
   { photoDate, score, scoreDrop, findingCode }: AlertDetails<'anomaly'>,
   crops: string,
 ): AlertText {
-  const drop = scoreDrop === null ? '' : `, ${scoreDrop} points lower than usual`;
+  const drop = scoreDrop === null ? '' : `, which is ${scoreDrop} lower than usual`;
   const check =
     findingCode === null
       ? 'the leaves and the soil'
@@ -103,7 +89,7 @@ export function describeAlert({ details, plants }: AlertContent, units: UnitSyst
     case 'drought':
       return describeDrought(details, formatCropNames(plants), units);
     case 'harvest':
-      return describeHarvest(details, formatCropNames(plants));
+      return describeHarvest(details, plants);
     case 'pest':
       return describePest(details, formatCropNames(plants));
     case 'fertiliser':

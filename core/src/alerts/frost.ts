@@ -1,12 +1,12 @@
 import { getCrop } from '../catalogue/crops';
 import type { AlertDetails, AlertPlant } from '../contracts/alerts';
+import { HOUR_MS } from '../dates/durations';
 import type { LocalDate } from '../dates/localDate';
 import { isFrostTemperature } from '../weather/thresholds';
 import type { AlertCandidate } from './alertCandidate';
 
 export const NIGHT_START_HOUR = 12;
 const WARNING_HOUR_COUNT = 48;
-const HOUR_MS = 3_600_000;
 
 /** 08:00, counted from the night's start. It is then too late to cover anything. */
 const MORNING_HOUR_INDEX = 20;

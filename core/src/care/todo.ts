@@ -34,12 +34,20 @@ export interface CareTodo extends TodoFields, Pick<CareTask, 'type' | 'plantId' 
 export interface ChoreTodo extends TodoFields {
   kind: 'chore';
   choreId: ChoreId;
-  cropIds: string[];
+  /** The planned plants that need the chore. Empty in winter chores. */
+  plants: Plant[];
   careLogId: string | null;
 }
 
 export interface PlantingTodo extends TodoFields {
   kind: 'planting';
+  plants: Plant[];
+  isDelayedByFrost: boolean;
+}
+
+/** Growing plants that have probably finished. */
+export interface ClearingTodo extends TodoFields {
+  kind: 'clearing';
   plants: Plant[];
 }
 
@@ -48,7 +56,7 @@ export interface RoutineTodo extends TodoFields {
   kind: 'routine';
 }
 
-export type Todo = CareTodo | ChoreTodo | PlantingTodo | RoutineTodo;
+export type Todo = CareTodo | ChoreTodo | PlantingTodo | ClearingTodo | RoutineTodo;
 
 function getTodoStatus(dueOn: LocalDate, today: LocalDate): TodoStatus {
   if (dueOn === today) return 'due';

@@ -4,12 +4,8 @@ import { getTodoList } from './todoList';
 
 const TODAY = '2027-05-11';
 
-function listTodos({ plants = [buildPlant()], careTasks = [], choreLogs, today = TODAY }) {
-  return getTodoList(
-    { beds: [buildBed({ plants, choreLogs })], careTasks, forecast: null },
-    buildClimate(),
-    today,
-  );
+function listTodos({ plants = [buildPlant()], careTasks = [], choreLogs, forecast = null, today = TODAY }) {
+  return getTodoList({ beds: [buildBed({ plants, choreLogs })], careTasks, forecast }, buildClimate(), today);
 }
 
 function buildLoggedTask(localDates, overrides = {}) {
@@ -88,6 +84,20 @@ describe('before planting', () => {
     expect(getChoreIds(listTodos({ plants, today: '2027-04-01' }))).toContain('sowIndoors');
   });
 
+  it('does not offer to sow the same crop indoors twice', () => {
+    const choreLogs = [{ id: 'log', choreId: 'sowIndoors', localDate: '2027-04-01' }];
+
+    expect(getChoreIds(listTodos({ plants, choreLogs, today: '2027-04-05' }))).not.toContain('sowIndoors');
+  });
+
+  it('holds back a tender crop until a forecast frost has passed', () => {
+    const forecast = { pastDays: [], days: [{ date: '2027-05-22', minC: 1 }] };
+
+    expect(listTodos({ plants, forecast, today: '2027-05-20' }).upcoming).toMatchObject([
+      { dueOn: '2027-05-23', isDelayedByFrost: true },
+    ]);
+  });
+
   it('offers soil preparation shortly before planting', () => {
     expect(getChoreIds(listTodos({ plants, today: '2027-04-25' }))).toContain('prepareSoil');
   });
@@ -104,7 +114,63 @@ describe('before planting', () => {
   });
 });
 
-describe('winter', () => {
+describe('finished plants', () => {
+  const radish = buildPlant({ cropId: 'radish' });
+
+  function isClearingDue(garden) {
+    return listTodos(garden).current.some(({ kind }) => kind === 'clearing');
+  }
+
+  it('asks about an annual 6 weeks after its harvest window', () => {
+    expect(isClearingDue({ plants: [radish], today: '2027-07-20' })).toBe(true);
+  });
+
+  it('does not ask while the plant is being picked', () => {
+    expect(isClearingDue({ plants: [{ ...radish, lastHarvestOn: '2027-07-01' }], today: '2027-07-20' })).toBe(
+      false,
+    );
+  });
+
+  it('asks about a tender plant after the first frost date', () => {
+    expect(
+      isClearingDue({ plants: [buildPlant({ lastHarvestOn: '2027-10-05' })], today: '2027-10-11' }),
+    ).toBe(true);
+  });
+
+  it('never asks about a hardy perennial', () => {
+    expect(isClearingDue({ plants: [buildPlant({ cropId: 'strawberry' })], today: '2029-01-15' })).toBe(
+      false,
+    );
+  });
+
+  it('waits 4 weeks after an answer', () => {
+    const choreLogs = [{ id: 'log', choreId: 'clearPlants', localDate: '2027-07-20' }];
+
+    expect(isClearingDue({ plants: [radish], choreLogs, today: '2027-08-16' })).toBe(false);
+  });
+});
+
+describe('a routine in winter', () => {
+  function findCareTodo({ plantedOn = '2027-09-01', createdOn = '2027-09-01', today = '2028-01-15' }) {
+    const careTasks = [buildLoggedTask(['2027-10-30'], { createdOn })];
+    const { current } = listTodos({ plants: [buildPlant({ cropId: 'kale', plantedOn })], careTasks, today });
+    return current.find(({ kind }) => kind === 'care');
+  }
+
+  it('pauses', () => {
+    expect(findCareTodo({})).toBeUndefined();
+  });
+
+  it.each(['plantedOn', 'createdOn'])('continues when %s is in the same winter', (field) => {
+    expect(findCareTodo({ [field]: '2027-12-20' })).toBeDefined();
+  });
+
+  it('resumes in spring without being overdue', () => {
+    expect(findCareTodo({ today: '2028-04-01' }).status).toBe('due');
+  });
+});
+
+describe('winter chores', () => {
   const choreLogs = [{ id: 'log', choreId: 'mulchBeds', localDate: '2028-01-15' }];
 
   it('offers two chores at a time', () => {

@@ -5,9 +5,12 @@ import type { Climate } from '../contracts/climate';
 import type { Snapshot } from '../contracts/snapshot';
 import type { LocalDate } from '../dates/localDate';
 import { scheduleBedTasks, type ScheduleContext } from './careSchedule';
-import { getPreparationTodos, getWinterTodos } from './chores';
+import { getWinterTodos } from './chores';
+import { getClearingTodos, isPlantSpent } from './clearing';
 import { getActiveSinceDate } from './plantCycle';
+import { getPlantingTodos, getPreparationTodos } from './preparation';
 import { createTodoFields, type RoutineTodo, type Todo } from './todo';
+import { applyWinterPause } from './winter';
 
 export interface TodoList {
   /** Overdue items, then due items. A finished item keeps its index, so the list does not move under a tap. */
@@ -23,11 +26,14 @@ function getRoutineTodos(
 ): RoutineTodo[] {
   const needsRoutine =
     !careTasks.some(({ bedId }) => bedId === bed.id) &&
-    bed.plants.some((plant) => getActiveSinceDate(plant, today, hemisphere) !== null);
+    bed.plants.some(
+      (plant) => getActiveSinceDate(plant, today, hemisphere) !== null && !isPlantSpent(plant, today),
+    );
   return needsRoutine ? [{ ...createTodoFields(bed, 'routine', today, today), kind: 'routine' }] : [];
 }
 
 function isPostponed(todo: Todo): boolean {
+  if (todo.kind === 'planting') return todo.isDelayedByFrost;
   return todo.kind === 'care' && todo.reason !== null;
 }
 
@@ -41,13 +47,14 @@ export function getTodoList(
   today: LocalDate,
 ): TodoList {
   const context = { today, forecast, hemisphere: getHemisphere(climate.lat) };
+  const activeTasks = applyWinterPause(careTasks, beds, climate, today);
   const preparationTodos = beds.flatMap((bed) => getPreparationTodos(bed, climate, today));
-  const hasPreparationChores = preparationTodos.some(({ kind }) => kind === 'chore');
   const todos: Todo[] = [
-    ...beds.flatMap((bed) => scheduleBedTasks(bed, careTasks, context)),
+    ...beds.flatMap((bed) => scheduleBedTasks(bed, activeTasks, context)),
     ...beds.flatMap((bed) => getRoutineTodos(bed, careTasks, context)),
-    ...preparationTodos,
-    ...(hasPreparationChores ? [] : getWinterTodos(beds, climate, today)),
+    ...beds.flatMap((bed) => getClearingTodos(bed, climate, today)),
+    ...(preparationTodos.length > 0 ? preparationTodos : getWinterTodos(beds, climate, today)),
+    ...beds.flatMap((bed) => getPlantingTodos(bed, climate, forecast, today)),
   ];
   const current = todos.filter(({ status }) => status !== 'upcoming');
   const upcoming = todos

@@ -1,9 +1,7 @@
 import type { Forecast, ForecastDay } from '../contracts/forecast';
 import { addLocalDays, getLaterDate, type LocalDate } from '../dates/localDate';
+import { EFFECTIVE_RAIN_MM, HOT_DAY_C } from '../weather/thresholds';
 
-/** This much rain in one day counts as a watering. */
-const EFFECTIVE_RAIN_MM = 5;
-const HOT_DAY_MAXIMUM_C = 30;
 const FROZEN_DAY_MAXIMUM_C = 0;
 
 interface Rainfall {
@@ -53,7 +51,7 @@ export function getWateringSchedule({
   const nextRain = rainfalls.find(({ date }) => date > today);
   const nextRainOn = nextRain?.date ?? null;
   const maxC = days.find(({ date }) => date === today)?.maxC ?? null;
-  const isHot = maxC !== null && maxC >= HOT_DAY_MAXIMUM_C;
+  const isHot = maxC !== null && maxC >= HOT_DAY_C;
 
   const lastWetOn = lastRain ? getLaterDate(lastRain.date, lastWateredOn) : lastWateredOn;
   const dueOn = lastWetOn ? addLocalDays(lastWetOn, intervalDays) : today;

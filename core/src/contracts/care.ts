@@ -10,13 +10,8 @@ export const WINTER_CHORE_IDS = [
   'checkSeeds',
   'checkFrames',
 ] as const;
-export const CHORE_IDS = [
-  'gatherSupplies',
-  'sowIndoors',
-  'prepareSoil',
-  'hardenOff',
-  ...WINTER_CHORE_IDS,
-] as const;
+export const PREPARATION_CHORE_IDS = ['gatherSupplies', 'sowIndoors', 'prepareSoil', 'hardenOff'] as const;
+export const CHORE_IDS = [...PREPARATION_CHORE_IDS, 'clearPlants', ...WINTER_CHORE_IDS] as const;
 export const MAXIMUM_NOTE_LENGTH = 1000;
 export const MAXIMUM_INTERVAL_DAYS = 365;
 
@@ -35,7 +30,7 @@ export const careLogInputSchema = z.object({
   type: z.enum(CARE_TYPES),
   at: instantSchema,
   note: noteSchema.default(''),
-  /** The preparation or winter chore that this log finishes. */
+  /** The chore that this log finishes. */
   choreId: z.enum(CHORE_IDS).nullish(),
 });
 

@@ -17,6 +17,12 @@ export function formatWeekday(date: LocalDate, length: NameLength = 'long'): str
   return format(parseLocalDate(date), length === 'long' ? 'EEEE' : 'EEE');
 }
 
+/** Returns "5 am" for 5 and "noon" for 12. */
+export function formatHour(hour: number): string {
+  if (hour % 12 === 0) return hour === 0 ? 'midnight' : 'noon';
+  return `${hour % 12} ${hour < 12 ? 'am' : 'pm'}`;
+}
+
 /** `month` runs from 1 to 12. */
 export function formatMonth(month: number, length: NameLength = 'long'): string {
   return format(new Date(2000, month - 1), length === 'long' ? 'MMMM' : 'MMM');

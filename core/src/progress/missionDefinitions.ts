@@ -17,6 +17,8 @@ export interface Mission {
   quarters?: readonly Quarter[];
 }
 
+const GROWING_QUARTERS = ['spring', 'summer', 'autumn'] as const;
+
 /** In rotation order. */
 const WEEKLY_MISSIONS: readonly Mission[] = [
   {
@@ -27,7 +29,7 @@ const WEEKLY_MISSIONS: readonly Mission[] = [
     target: 3,
     xp: 40,
     requirement: 'growingPlant',
-    quarters: ['spring', 'summer', 'autumn'],
+    quarters: GROWING_QUARTERS,
   },
   {
     id: 'three-check-ins',
@@ -45,6 +47,7 @@ const WEEKLY_MISSIONS: readonly Mission[] = [
     target: 3,
     xp: 40,
     requirement: 'growingPlant',
+    quarters: GROWING_QUARTERS,
   },
   {
     id: 'regular-picking',
@@ -80,6 +83,7 @@ const WEEKLY_MISSIONS: readonly Mission[] = [
     target: 4,
     xp: 50,
     requirement: 'growingPlant',
+    quarters: GROWING_QUARTERS,
   },
   {
     id: 'five-check-ins',
@@ -97,7 +101,7 @@ const WEEKLY_MISSIONS: readonly Mission[] = [
     target: 3,
     xp: 40,
     requirement: 'bed',
-    quarters: ['spring', 'summer', 'autumn'],
+    quarters: GROWING_QUARTERS,
   },
   {
     id: 'summer-watering',

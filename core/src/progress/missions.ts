@@ -1,4 +1,5 @@
 import type { Activity, MissionPeriod, MissionProgress, MissionTally } from '../contracts/missions';
+import { DAYS_PER_WEEK } from '../dates/durations';
 import {
   countDaysBetween,
   getIsoWeekKey,
@@ -13,7 +14,6 @@ import { getXpSourceKey } from './xp';
 
 const OFFERED_MISSION_COUNT: Record<MissionPeriod, number> = { weekly: 1, seasonal: 2 };
 const RECENT_ACTIVITY_COUNT = 5;
-const DAYS_PER_WEEK = 7;
 
 /** A Monday before the earliest supported date. */
 const ROTATION_START_DATE = '1989-12-25';

@@ -12,6 +12,7 @@ import {
 
 const FIRST_MONTH_OF_SOUTHERN_SEASON = 7;
 const DAYS_FROM_SEASON_START_TO_LAST_FROST = 56;
+const DAYS_PER_HALF_YEAR = 183;
 const FIRST_MONTH_DAY = { north: '01-01', south: '07-01' } as const;
 const UNBOUNDED_RANGE: DateRange = { startDate: '1900-01-01', endDate: '2999-12-31' };
 
@@ -42,6 +43,11 @@ export function getLocalisedSeasonName(season: Season, hemisphere: Hemisphere): 
   return matchesHemisphere ? season.name : getSeasonName(season.startDate, hemisphere);
 }
 
+/** Returns whether a later gardening year than that of `season` has begun. */
+export function isSeasonOutdated(season: Season, today: LocalDate, hemisphere: Hemisphere): boolean {
+  return getNamedYear(season) < getSeasonYear(today, hemisphere);
+}
+
 /**
  * Returns the season that would follow if the user started it on `today`. `activeSeason` keeps at
  * least its first day. Returns null until the gardening year of `activeSeason` has begun.
@@ -70,7 +76,8 @@ export function getNextSeasonStartDate(
   const firstDate = `${year}-${FIRST_MONTH_DAY[hemisphere]}`;
   if (climate.lastFrostDate === null) return firstDate;
   const sowingDate = addLocalDays(`${year}-${climate.lastFrostDate}`, -DAYS_FROM_SEASON_START_TO_LAST_FROST);
-  const isInFirstHalfYear = sowingDate >= firstDate && sowingDate < addLocalDays(firstDate, 183);
+  const isInFirstHalfYear =
+    sowingDate >= firstDate && sowingDate < addLocalDays(firstDate, DAYS_PER_HALF_YEAR);
   return isInFirstHalfYear ? sowingDate : firstDate;
 }
 

@@ -7,6 +7,7 @@ export type WeightUnit = keyof typeof GRAMS_PER_UNIT;
 
 const CM_PER_INCH = 2.54;
 const INCHES_PER_FOOT = 12;
+const LITRES_PER_GALLON = 3.785;
 const FRACTION_BY_EIGHTHS = ['', '⅛', '¼', '⅜', '½', '⅝', '¾', '⅞'];
 
 export function roundToDecimals(value: number, decimalCount: number): number {
@@ -14,9 +15,13 @@ export function roundToDecimals(value: number, decimalCount: number): number {
   return Number(value.toFixed(decimalCount)) + 0;
 }
 
+export function convertExactTemperature(temperatureC: number, units: UnitSystem): number {
+  return units === 'us' ? temperatureC * 1.8 + 32 : temperatureC;
+}
+
 /** Returns whole degrees Celsius or Fahrenheit. */
 export function convertTemperature(temperatureC: number, units: UnitSystem): number {
-  return roundToDecimals(units === 'us' ? temperatureC * 1.8 + 32 : temperatureC, 0);
+  return roundToDecimals(convertExactTemperature(temperatureC, units), 0);
 }
 
 export function formatTemperature(temperatureC: number, units: UnitSystem): string {
@@ -56,8 +61,6 @@ export function formatRainfall(rainMm: number, units: UnitSystem): string {
     ? `${roundToDecimals(rainMm / 10 / CM_PER_INCH, 2)} in`
     : `${roundToDecimals(rainMm, 1)} mm`;
 }
-
-const LITRES_PER_GALLON = 3.785;
 
 export function formatWaterVolume(volumeLitres: number, units: UnitSystem): string {
   return units === 'us'

@@ -1,4 +1,9 @@
 export const FROST_THRESHOLD_C = 2;
+export const HOT_DAY_C = 30;
+
+/** This much rain in one day counts as a watering. */
+export const EFFECTIVE_RAIN_MM = 5;
+
 const RAIN_THRESHOLD_MM = 2;
 
 export function isFrostTemperature(temperatureC: number | null): boolean {

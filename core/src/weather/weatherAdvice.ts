@@ -1,10 +1,8 @@
 import type { ForecastDay } from '../contracts/forecast';
 import type { LocalDate } from '../dates/localDate';
-import { isDryDay, isRainyDay } from './thresholds';
+import { EFFECTIVE_RAIN_MM, HOT_DAY_C, isDryDay, isRainyDay } from './thresholds';
 
 const NEAR_DAY_COUNT = 3;
-const HOT_DAY_C = 30;
-const SOAKING_RAIN_MM = 5;
 const NO_GROWTH_MAXIMUM_C = 5;
 const COLD_NIGHT_C = 5;
 
@@ -19,7 +17,7 @@ const NEAR_TOPICS: [WeatherAdvice['topic'], (day: ForecastDay) => boolean][] = [
   ['wintry', ({ maxC }) => maxC !== null && maxC <= NO_GROWTH_MAXIMUM_C],
   ['heat', ({ maxC }) => maxC !== null && maxC >= HOT_DAY_C],
   ['coldNights', ({ minC }) => minC !== null && minC <= COLD_NIGHT_C],
-  ['soakingRain', ({ rainMm }) => rainMm !== null && rainMm >= SOAKING_RAIN_MM],
+  ['soakingRain', ({ rainMm }) => rainMm !== null && rainMm >= EFFECTIVE_RAIN_MM],
 ];
 
 /** Returns the one most useful piece of advice for `days`, which start on `today`. */

@@ -8,9 +8,9 @@ import { EARLIER_KITCHEN_BED, FENCE_BED, KITCHEN_BED, saveBedPlan, STARTER_BED }
 import type { DemoSession } from './demoSession';
 import { simulateGrowing } from './simulateGrowing';
 
-const GROWER_DAY_COUNT = 21;
-const CULTIVATOR_DAY_COUNT = 84;
-const EARLIER_SEASON_DAY_COUNT = 90;
+const GROWER_DAY_COUNT = 28;
+const CULTIVATOR_DAY_COUNT = 96;
+const EARLIER_SEASON_DAY_COUNT = 100;
 
 export interface DemoAccount {
   email: string;
@@ -32,6 +32,10 @@ async function completeJourneySteps(session: DemoSession, bed: Bed, stepCount: n
   }
 }
 
+function askCoach(session: DemoSession, text: string): Promise<void> {
+  return session.sendRequest('POST', '/ai/coach', { id: randomUUID(), text });
+}
+
 async function simulateBeginner(session: DemoSession): Promise<void> {
   await completeJourneySteps(session, await saveBedPlan(session, STARTER_BED), 2);
 }
@@ -40,6 +44,7 @@ async function simulateGrower(session: DemoSession): Promise<void> {
   const kitchenBed = await saveBedPlan(session, KITCHEN_BED);
   await completeJourneySteps(session, kitchenBed, 5);
   await simulateGrowing(session, [kitchenBed, await saveBedPlan(session, FENCE_BED)], GROWER_DAY_COUNT);
+  await askCoach(session, 'What can I plant this month?');
 }
 
 async function simulateCultivator(session: DemoSession): Promise<void> {
@@ -52,12 +57,11 @@ async function simulateCultivator(session: DemoSession): Promise<void> {
   session.date = addLocalDays(session.date, DAYS_PER_YEAR - EARLIER_SEASON_DAY_COUNT);
   await session.sendRequest('POST', '/seasons', { previousSeasonId: earlierBed.seasonId });
   const [emptyBed] = await session.sendRequest<Bed[]>('GET', '/beds');
-  const beds = [await saveBedPlan(session, KITCHEN_BED, emptyBed), await saveBedPlan(session, FENCE_BED)];
-  await simulateGrowing(session, beds, CULTIVATOR_DAY_COUNT);
-  await session.sendRequest('POST', '/ai/coach', {
-    id: randomUUID(),
-    text: 'Do my tomatoes need water this week?',
-  });
+  const kitchenBed = await saveBedPlan(session, KITCHEN_BED, emptyBed);
+  await simulateGrowing(session, [kitchenBed, await saveBedPlan(session, FENCE_BED)], CULTIVATOR_DAY_COUNT);
+  for (const { seasonId } of [earlierBed, kitchenBed])
+    await session.sendRequest('POST', `/seasons/${seasonId}/summary`);
+  await askCoach(session, 'Do my tomatoes need water this week?');
 }
 
 export const DEMO_ACCOUNTS: DemoAccount[] = [
@@ -71,7 +75,7 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
   {
     email: 'grower@plotling.test',
     tier: 'grower',
-    description: 'two beds, planted three weeks ago',
+    description: 'two beds, planted four weeks ago',
     ageDays: GROWER_DAY_COUNT,
     simulateHistory: simulateGrower,
   },

@@ -35,7 +35,16 @@ export async function startDemoSession(
   timeZone: string,
 ): Promise<DemoSession> {
   const state = { date: firstDate, photoScore: 0 };
-  const clock = { getNow: (): Date => getZonedInstant(state.date, ACTIVITY_HOUR, timeZone) };
+  // An early run must not date today's records in the future.
+  const clock = {
+    getNow: (): Date =>
+      new Date(
+        Math.min(
+          getZonedInstant(state.date, ACTIVITY_HOUR, timeZone).getTime(),
+          baseDependencies.clock.getNow().getTime(),
+        ),
+      ),
+  };
   const dependencies: Dependencies = {
     ...baseDependencies,
     clock,

@@ -10,7 +10,7 @@ import { startDemoSession } from './demoSession';
 
 const SACRAMENTO: UserChanges = { lat: 38.58, lon: -121.49, units: 'us' };
 const MELBOURNE: UserChanges = { lat: -37.81, lon: 144.96, units: 'metric' };
-const NORTHERN_GROWING_MONTHS = [5, 6, 7, 8, 9, 10];
+const NORTHERN_GROWING_MONTHS = [6, 7, 8, 9, 10, 11];
 
 /** The demo gardens lie in the hemisphere that is in season, so they are full on any date. */
 function chooseLocation(today: LocalDate): UserChanges {
@@ -22,6 +22,7 @@ async function seedAccount(
   dependencies: Dependencies,
   timeZone: string,
 ): Promise<void> {
+  if (await findUserByEmail(dependencies.database, email)) return;
   const today = getZonedDate(dependencies.clock.getNow(), timeZone);
   const session = await startDemoSession(dependencies, addLocalDays(today, -ageDays), timeZone);
   await updateUser(dependencies.database, session.userId, { tier });
@@ -38,9 +39,6 @@ export async function seedDemoAccounts(
   dependencies: Dependencies,
   timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone,
 ): Promise<void> {
-  for (const account of DEMO_ACCOUNTS) {
-    if (!(await findUserByEmail(dependencies.database, account.email)))
-      await seedAccount(account, dependencies, timeZone);
-  }
+  await Promise.all(DEMO_ACCOUNTS.map((account) => seedAccount(account, dependencies, timeZone)));
   await runAlerts(dependencies);
 }

@@ -1,3 +1,4 @@
+import { getCropIds } from '@plotling/core/care/plantCycle';
 import type { AlertPlant } from '@plotling/core/contracts/alerts';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +18,7 @@ const DISC_OVERLAP = spacing.sm;
 export function AlertCropDiscs({ plants }: { plants: AlertPlant[] }): ReactElement {
   const { t } = useTranslation('alerts');
   const styles = useStyles();
-  const cropIds = [...new Set(plants.map(({ cropId }) => cropId))].sort();
+  const cropIds = getCropIds(plants).sort();
   const shownIds = cropIds.length > MAXIMUM_DISC_COUNT ? cropIds.slice(0, MAXIMUM_DISC_COUNT - 1) : cropIds;
   return (
     <Row gap="none" aria-hidden style={styles.row}>

@@ -1,9 +1,8 @@
 import type { AlertText } from '@plotling/core/alerts/alertText';
 import type { AlertType } from '@plotling/core/contracts/alerts';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { EVENT_STYLES } from '../../theme/eventStyles';
-import { sizes, spacing } from '../../theme/spacing';
+import { sizes } from '../../theme/spacing';
 import { Column } from '../ui/Column';
 import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
@@ -25,21 +24,14 @@ export function AlertHeadline({
     <Row gap="md" align="flex-start">
       <Icon name={icon} color={tone} size={sizes.iconLarge} />
       <Column fill gap="xs">
-        <Row gap="none">
-          <Text variant="heading" fill>
-            {title}
+        <Text variant="heading">{title}</Text>
+        <Row gap="xs">
+          <Text variant="label" fill>
+            {message}
           </Text>
-          {hasChevron && (
-            <View style={styles.chevron}>
-              <Icon name="chevron-forward" color={tone} size={sizes.iconSmall} />
-            </View>
-          )}
+          {hasChevron && <Icon name="chevron-forward" color={tone} size={sizes.iconSmall} />}
         </Row>
-        <Text variant="label">{message}</Text>
       </Column>
     </Row>
   );
 }
-
-// The chevron reaches into the card's padding, so the title keeps one line on a narrow phone.
-const styles = StyleSheet.create({ chevron: { marginRight: -spacing.sm } });

@@ -1,7 +1,9 @@
 import { describeAlertGroup, type Group } from '@plotling/core/alerts/alertGroups';
-import { formatCropNames, formatHour, type AlertText } from '@plotling/core/alerts/alertText';
+import type { AlertText } from '@plotling/core/alerts/alertText';
 import type { Alert } from '@plotling/core/contracts/alerts';
+import { formatHour } from '@plotling/core/dates/formatDate';
 import { countDaysBetween, toLocalDate, type LocalDate } from '@plotling/core/dates/localDate';
+import { formatCropNames } from '@plotling/core/text/formatCropNames';
 import { formatTemperature, type UnitSystem } from '@plotling/core/units/units';
 import { isFrostTemperature } from '@plotling/core/weather/thresholds';
 import { t } from 'i18next';

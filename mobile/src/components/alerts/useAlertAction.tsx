@@ -1,5 +1,5 @@
 import type { Group } from '@plotling/core/alerts/alertGroups';
-import { getResolvingCare } from '@plotling/core/alerts/alertResolution';
+import { findUnfedBedIds, getResolvingCare } from '@plotling/core/alerts/resolvingCare';
 import type { Alert } from '@plotling/core/contracts/alerts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +9,7 @@ import { useQueueWrite } from '../../hooks/useQueueWrite';
 import { useServices } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { HarvestSheet } from '../care/HarvestSheet';
+import { useTodoList } from '../today/useTodoList';
 
 interface AlertAction {
   /** Resolves to true once the alerts are closed. For a harvest alert it opens the sheet and resolves to false. */
@@ -24,6 +25,7 @@ export function useAlertAction(): AlertAction {
   const logCare = useLogCare();
   const queueWrite = useQueueWrite();
   const showToast = useToast();
+  const unfedBedIds = useTodoList(({ current }) => findUnfedBedIds(current));
   const [harvestPlantId, setHarvestPlantId] = useState<string | null>(null);
   const harvestPlant = useSnapshot(
     ({ beds }) => beds.flatMap(({ plants }) => plants).find(({ id }) => id === harvestPlantId) ?? null,
@@ -54,9 +56,9 @@ export function useAlertAction(): AlertAction {
         setHarvestPlantId(targetId);
         return false;
       case 'anomaly':
-        return (await logCare(...getResolvingCare(alerts))) && confirmAlerts(alerts);
+        return (await logCare(...getResolvingCare(alerts, unfedBedIds))) && confirmAlerts(alerts);
       default:
-        return logCare(...getResolvingCare(alerts));
+        return logCare(...getResolvingCare(alerts, unfedBedIds));
     }
   }
 

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { getCrop } from '@plotling/core/catalogue/crops';
 import { MAXIMUM_NOTE_LENGTH } from '@plotling/core/contracts/care';
 import type { Plant } from '@plotling/core/contracts/plants';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUnits } from '../../api/snapshot';
@@ -10,6 +10,7 @@ import { useDraftForm } from '../../hooks/useDraftForm';
 import { CropTile } from '../illustrations/CropTile';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { ConfirmSheet } from '../ui/ConfirmSheet';
 import { FormTextField } from '../ui/FormTextField';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
@@ -29,9 +30,10 @@ interface HarvestFormSheetProps {
 }
 
 export function HarvestFormSheet({ plant, isOpen, onClose, onLogged }: HarvestFormSheetProps): ReactElement {
-  const { t } = useTranslation('care');
+  const { t } = useTranslation(['care', 'garden']);
   const weightUnits = WEIGHT_UNITS[useUnits()];
   const logHarvest = useLogHarvest(plant.id);
+  const [finalHarvest, setFinalHarvest] = useState<HarvestFormOutput | null>(null);
   const { control, handleSubmit, formState, clearErrors, clearForm } = useDraftForm<
     HarvestFormValues,
     HarvestFormOutput
@@ -48,79 +50,96 @@ export function HarvestFormSheet({ plant, isOpen, onClose, onLogged }: HarvestFo
     onLogged?.();
   }
 
+  function confirmFinalHarvest(): void {
+    setFinalHarvest(null);
+    onClose();
+    if (finalHarvest) void saveHarvest(finalHarvest);
+  }
+
   return (
-    <Sheet
-      isOpen={isOpen}
-      onClose={onClose}
-      title={t('harvest.title')}
-      footer={
-        <Button
-          label={t('harvest.save')}
-          isLoading={formState.isSubmitting}
-          isDisabled={!isOpen}
-          onPress={handleSubmit(saveHarvest)}
-        />
-      }
-    >
-      <ListRow
-        title={getCrop(plant.cropId).name}
-        subtitle={t('harvest.hint')}
-        leading={<CropTile cropId={plant.cropId} tone="harvest" />}
-      />
-      <FormTextField
-        control={control}
-        name="weight"
-        label={t('harvest.weight')}
-        inputMode="decimal"
-        maxLength={MAXIMUM_AMOUNT_LENGTH}
-        trailing={
-          <Controller
-            control={control}
-            name="unit"
-            render={({ field }) => (
-              <>
-                {weightUnits.map((unit) => (
-                  <Chip
-                    key={unit}
-                    label={unit}
-                    isSelected={field.value === unit}
-                    onPress={() => field.onChange(unit)}
-                  />
-                ))}
-              </>
+    <>
+      <Sheet
+        isOpen={isOpen && finalHarvest === null}
+        onClose={onClose}
+        title={t('harvest.title')}
+        footer={
+          <Button
+            label={t('harvest.save')}
+            isLoading={formState.isSubmitting}
+            onPress={handleSubmit((output) =>
+              output.isFinal ? setFinalHarvest(output) : saveHarvest(output),
             )}
           />
         }
+      >
+        <ListRow
+          title={getCrop(plant.cropId).name}
+          subtitle={t('harvest.hint')}
+          leading={<CropTile cropId={plant.cropId} tone="harvest" />}
+        />
+        <FormTextField
+          control={control}
+          name="weight"
+          label={t('harvest.weight')}
+          inputMode="decimal"
+          maxLength={MAXIMUM_AMOUNT_LENGTH}
+          trailing={
+            <Controller
+              control={control}
+              name="unit"
+              render={({ field }) => (
+                <>
+                  {weightUnits.map((unit) => (
+                    <Chip
+                      key={unit}
+                      label={unit}
+                      isSelected={field.value === unit}
+                      onPress={() => field.onChange(unit)}
+                    />
+                  ))}
+                </>
+              )}
+            />
+          }
+        />
+        <FormTextField
+          control={control}
+          name="count"
+          label={t('harvest.count')}
+          inputMode="numeric"
+          maxLength={MAXIMUM_AMOUNT_LENGTH}
+          onChangeText={() => clearErrors('weight')}
+        />
+        <LogDateField control={control} name="date" label={t('date')} minimumDate={plant.plantedOn} />
+        <FormTextField
+          control={control}
+          name="note"
+          label={t('note')}
+          placeholder={t('harvest.notePlaceholder')}
+          invalidMessage={t('invalidNote')}
+          maxLength={MAXIMUM_NOTE_LENGTH}
+        />
+        <Controller
+          control={control}
+          name="isFinal"
+          render={({ field }) => (
+            <SwitchRow
+              title={t('harvest.isFinal')}
+              subtitle={t('harvest.isFinalHint')}
+              isOn={field.value}
+              onChange={field.onChange}
+            />
+          )}
+        />
+      </Sheet>
+      <ConfirmSheet
+        isOpen={finalHarvest !== null}
+        title={t('garden:plant.finishTitle', { crop: getCrop(plant.cropId).pluralName })}
+        message={t('garden:plant.finishMessage')}
+        confirmLabel={t('harvest.saveFinal')}
+        onConfirm={confirmFinalHarvest}
+        onClose={() => setFinalHarvest(null)}
       />
-      <FormTextField
-        control={control}
-        name="count"
-        label={t('harvest.count')}
-        inputMode="numeric"
-        maxLength={MAXIMUM_AMOUNT_LENGTH}
-        onChangeText={() => clearErrors('weight')}
-      />
-      <LogDateField control={control} name="date" label={t('date')} minimumDate={plant.plantedOn} />
-      <FormTextField
-        control={control}
-        name="note"
-        label={t('note')}
-        placeholder={t('harvest.notePlaceholder')}
-        invalidMessage={t('invalidNote')}
-        maxLength={MAXIMUM_NOTE_LENGTH}
-      />
-      <Controller
-        control={control}
-        name="isFinal"
-        render={({ field }) => (
-          <SwitchRow
-            title={t('harvest.isFinal')}
-            subtitle={t('harvest.isFinalHint')}
-            isOn={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-    </Sheet>
+    </>
   );
 }

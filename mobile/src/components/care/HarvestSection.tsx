@@ -1,3 +1,4 @@
+import type { Plant } from '@plotling/core/contracts/plants';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -13,7 +14,6 @@ import { Text } from '../ui/Text';
 import { DeleteRecordSheet, type Deletion } from './DeleteRecordSheet';
 import { HistoryRow } from './HistoryRow';
 import { formatYield } from './recordText';
-import type { Plant } from '@plotling/core/contracts/plants';
 
 const INITIAL_ROW_COUNT = 3;
 const SKELETON_HEIGHTS = [136];

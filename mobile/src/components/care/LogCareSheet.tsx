@@ -43,10 +43,8 @@ export function LogCareSheet({ bedId, plant, isOpen, onClose }: LogCareSheetProp
   );
 
   async function saveCare({ date, isWholeBed, ...fields }: CareFormValues): Promise<void> {
-    if (
-      !(await logCare({ ...fields, bedId, plantId: isWholeBed ? null : plant?.id, date: date ?? undefined }))
-    )
-      return;
+    const plantId = isWholeBed ? null : plant?.id;
+    if (!(await logCare({ ...fields, bedId, plantId, date: date ?? undefined }))) return;
     clearForm();
     onClose();
   }
@@ -57,12 +55,7 @@ export function LogCareSheet({ bedId, plant, isOpen, onClose }: LogCareSheetProp
       onClose={onClose}
       title={t('log.title')}
       footer={
-        <Button
-          label={t('log.save')}
-          isLoading={formState.isSubmitting}
-          isDisabled={!isOpen}
-          onPress={handleSubmit(saveCare)}
-        />
+        <Button label={t('log.save')} isLoading={formState.isSubmitting} onPress={handleSubmit(saveCare)} />
       }
     >
       <Controller

@@ -10,10 +10,9 @@ import { useServices } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
 import { Button } from '../ui/Button';
-import { ListCard } from '../ui/ListCard';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { CropCheckRow } from './CropCheckRow';
+import { CropChecklist } from './CropChecklist';
 import { LogDateField } from './LogDateField';
 
 interface PlantingSheetProps {
@@ -35,19 +34,16 @@ export function PlantingSheet({ plants, onClose }: PlantingSheetProps): ReactEle
   const showToast = useToast();
   const isOpen = plants.length > 0;
   const latestPlants = useLatestValue(isOpen ? plants : null) ?? [];
-  const [skippedCropIds, setSkippedCropIds] = useState<string[]>([]);
+  const cropIds = getCropIds(latestPlants);
+  const [checkedCropIds = cropIds, setCheckedCropIds] = useState<string[]>();
   const { control, handleSubmit, formState, reset } = useForm<PlantingFormValues>({
     defaultValues: { plantedOn: null },
   });
-  const selectedPlants = plants.filter(({ cropId }) => !skippedCropIds.includes(cropId));
-
-  function toggleCrop(cropId: string): void {
-    setSkippedCropIds((ids) => (ids.includes(cropId) ? ids.filter((id) => id !== cropId) : [...ids, cropId]));
-  }
+  const selectedPlants = latestPlants.filter(({ cropId }) => checkedCropIds.includes(cropId));
 
   function resetSheet(): void {
     reset();
-    setSkippedCropIds([]);
+    setCheckedCropIds(undefined);
   }
 
   async function savePlanting({ plantedOn }: PlantingFormValues): Promise<void> {
@@ -81,16 +77,7 @@ export function PlantingSheet({ plants, onClose }: PlantingSheetProps): ReactEle
         {t('planting.hint')}
       </Text>
       <Text variant="labelStrong">{t('planting.plants')}</Text>
-      <ListCard>
-        {getCropIds(latestPlants).map((cropId) => (
-          <CropCheckRow
-            key={cropId}
-            cropId={cropId}
-            isChecked={!skippedCropIds.includes(cropId)}
-            onPress={() => toggleCrop(cropId)}
-          />
-        ))}
-      </ListCard>
+      <CropChecklist cropIds={cropIds} checkedCropIds={checkedCropIds} onChange={setCheckedCropIds} />
     </Sheet>
   );
 }

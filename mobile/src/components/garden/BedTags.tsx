@@ -36,9 +36,9 @@ function getNeedTags(status: BedStatus): TagProps[] {
   return tags;
 }
 
-function getIdleTag({ plantStatuses, hasRoutine }: BedStatus): TagProps {
+function getIdleTag({ plantStatuses, hasRoutine, isPaused }: BedStatus): TagProps {
   if (plantStatuses.length === 0) return { icon: 'grid-outline', label: t('status.empty') };
-  if (plantStatuses.every(({ condition }) => condition === 'dormant'))
+  if (isPaused || plantStatuses.every(({ condition }) => condition === 'dormant'))
     return { icon: 'moon', tone: 'info', label: t('status.dormant') };
   return hasRoutine
     ? { icon: 'checkmark', label: t('status.caredFor') }

@@ -1,4 +1,5 @@
 import { TIER_LIMITS } from '@plotling/core/tiers/tiers';
+import { countTierUsage } from '@plotling/core/tiers/upgradeOptions';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ export function GardenHeader({ onAddBed }: { onAddBed: () => void }): ReactEleme
   const { t } = useTranslation(['garden', 'common']);
   const navigation = useNavigation();
   const { name } = useActiveSeason();
-  const count = useSnapshot(({ beds }) => beds.reduce((sum, { plants }) => sum + plants.length, 0));
+  const count = useSnapshot(({ beds }) => countTierUsage(beds).plants);
   const limit = useSnapshot(({ user }) => TIER_LIMITS.plants[user.tier]);
   const season = t('season', { name });
   const isWithinFiniteLimit = Number.isFinite(limit) && count <= limit;

@@ -9,10 +9,10 @@ import { Screen } from '../layout/Screen';
 import { StackHeader } from '../layout/StackHeader';
 import { PlantHealthSection } from '../photos/PlantHealthSection';
 import { ConnectionBanner } from '../sync/ConnectionBanner';
-import { GrowingGuideRow } from './GrowingGuideRow';
 import { HarvestWindowCard } from './HarvestWindowCard';
 import { PlantActions } from './PlantActions';
 import { PlantHeading } from './PlantHeading';
+import { PlantHelpCard } from './PlantHelpCard';
 import { PlantingAdviceCard } from './PlantingAdviceCard';
 import { PlantMenu } from './PlantMenu';
 
@@ -40,7 +40,7 @@ export function PlantDetail({ plant }: { plant: Plant }): ReactElement {
         {plant.status === 'growing' && <HarvestWindowCard plant={plant} />}
         {plant.plantedOn !== null && <PlantHealthSection plant={plant} />}
         <HarvestSection plant={plant} />
-        <GrowingGuideRow cropId={plant.cropId} />
+        <PlantHelpCard cropId={plant.cropId} />
       </CareLogList>
     </Screen>
   );

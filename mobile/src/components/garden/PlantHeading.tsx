@@ -17,6 +17,7 @@ const TONE_BY_CONDITION: Partial<Record<PlantCondition, Tone>> = {
   planned: 'warning',
   mature: 'harvest',
   dormant: 'info',
+  spent: 'warning',
   harvested: 'harvest',
   removed: 'warning',
 };

@@ -7,10 +7,11 @@ import {
   type PlantNeed,
 } from '@plotling/core/care/plantCondition';
 import { isTodoOpen, type CareTodo } from '@plotling/core/care/todo';
+import { applyWinterPause } from '@plotling/core/care/winter';
 import type { Bed } from '@plotling/core/contracts/beds';
 import type { Plant } from '@plotling/core/contracts/plants';
 import { useMemo } from 'react';
-import { useSnapshot } from '../../api/snapshot';
+import { useClimate, useSnapshot } from '../../api/snapshot';
 import { useHemisphere } from '../../hooks/useHemisphere';
 import { useToday } from '../../hooks/useToday';
 
@@ -26,16 +27,20 @@ export interface BedStatus {
   /** The types of the due and overdue tasks. */
   dueTypes: CareTodo['type'][];
   hasRoutine: boolean;
+  /** The routine is paused for winter. */
+  isPaused: boolean;
 }
 
 export function useBedStatus(bed: Bed): BedStatus {
   const today = useToday();
   const hemisphere = useHemisphere();
+  const climate = useClimate();
   const forecast = useSnapshot((snapshot) => snapshot.forecast);
   const tasks = useSnapshot(({ careTasks }) => careTasks.filter(({ bedId }) => bedId === bed.id));
 
   return useMemo(() => {
-    const todos = scheduleBedTasks(bed, tasks, { today, hemisphere, forecast });
+    const activeTasks = applyWinterPause(tasks, [bed], climate, today);
+    const todos = scheduleBedTasks(bed, activeTasks, { today, hemisphere, forecast });
     const plantStatuses = bed.plants.map((plant) => {
       const condition = getPlantCondition(plant, today, hemisphere);
       return {
@@ -46,6 +51,11 @@ export function useBedStatus(bed: Bed): BedStatus {
       };
     });
     const dueTypes = [...new Set(todos.filter(isTodoOpen).map(({ type }) => type))];
-    return { plantStatuses, dueTypes, hasRoutine: tasks.length > 0 };
-  }, [bed, tasks, today, hemisphere, forecast]);
+    return {
+      plantStatuses,
+      dueTypes,
+      hasRoutine: tasks.length > 0,
+      isPaused: tasks.length > 0 && activeTasks.length === 0,
+    };
+  }, [bed, tasks, today, hemisphere, climate, forecast]);
 }

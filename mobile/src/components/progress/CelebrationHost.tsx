@@ -6,7 +6,12 @@ import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useServices } from '../../hooks/useRuntime';
 import { SheetStackContext } from '../../hooks/useSheetPresentation';
 import { CelebrationBanner } from './celebrations/CelebrationBanner';
-import { describeCelebrations, findNextGroup, type CelebrationGroup } from './celebrations/celebrationGroups';
+import {
+  describeCelebrations,
+  findNextGroup,
+  isJourneyBadge,
+  type CelebrationGroup,
+} from './celebrations/celebrationGroups';
 
 const BANNER_DURATION_MS = 4000;
 
@@ -36,6 +41,12 @@ export function CelebrationHost(): ReactElement | null {
     const timer = setTimeout(() => setVisibleGroup(undefined), BANNER_DURATION_MS);
     return () => clearTimeout(timer);
   }, [visibleGroup, playHaptic, queueWrite]);
+
+  const journeyCelebrationId = celebrations.find(isJourneyBadge)?.id;
+  useEffect(() => {
+    if (journeyCelebrationId)
+      void queueWrite({ type: 'acknowledgeCelebration', celebrationId: journeyCelebrationId });
+  }, [journeyCelebrationId, queueWrite]);
 
   return visibleGroup ? <CelebrationBanner key={visibleGroup[0].id} group={visibleGroup} /> : null;
 }

@@ -1,11 +1,13 @@
 import type { CareTodo, ChoreTodo, Todo } from '@plotling/core/care/todo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
+import { radii } from '../../theme/radii';
 import { sizes, spacing } from '../../theme/spacing';
+import { createStyleHook } from '../../theme/theme';
 import { CheckMark } from '../care/CheckMark';
 import { Column } from '../ui/Column';
-import { IconButton } from '../ui/IconButton';
+import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
@@ -19,23 +21,33 @@ interface TaskRowProps {
   onOpen: (todo: Todo) => void;
 }
 
-/** A checkbox that logs the item, beside a button that opens its options. */
+/** A checkbox that logs the item. Its tile, or a long press, opens the item's options. */
 export function TaskRow({ todo, title, detail, onOpen }: TaskRowProps): ReactElement {
   const { t } = useTranslation('today');
+  const styles = useStyles();
   const toggleTodo = useToggleTodo();
   const isDone = todo.status === 'done';
+  const openOptions = (): void => onOpen(todo);
 
   return (
-    <Row gap="none" style={styles.row}>
+    <Row gap="md">
+      <Touchable accessibilityLabel={t('options', { title })} disabled={isDone} onPress={openOptions}>
+        <TodoTile todo={todo} />
+        {!isDone && (
+          <View style={styles.optionsBadge}>
+            <Icon name="ellipsis-horizontal" color="textMuted" size={spacing.md} />
+          </View>
+        )}
+      </Touchable>
       <Touchable
         role="checkbox"
         aria-checked={isDone}
         accessibilityLabel={`${title}, ${detail}`}
         onPress={() => toggleTodo(todo)}
+        onLongPress={isDone ? undefined : openOptions}
         style={styles.checkbox}
       >
-        <TodoTile todo={todo} />
-        <Column fill style={styles.text}>
+        <Column fill>
           <Text variant="bodyStrong" color={isDone ? 'textMuted' : 'text'} numberOfLines={3}>
             {title}
           </Text>
@@ -45,19 +57,21 @@ export function TaskRow({ todo, title, detail, onOpen }: TaskRowProps): ReactEle
         </Column>
         <CheckMark isChecked={isDone} />
       </Touchable>
-      <IconButton
-        icon="ellipsis-vertical"
-        variant="plain"
-        accessibilityLabel={t('options', { title })}
-        isDisabled={isDone}
-        onPress={() => onOpen(todo)}
-      />
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { marginRight: -spacing.lg },
+const useStyles = createStyleHook(({ colors }) => ({
+  optionsBadge: {
+    position: 'absolute',
+    right: -spacing.xs,
+    bottom: -spacing.xs,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   checkbox: {
     flex: 1,
     flexDirection: 'row',
@@ -65,5 +79,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.control + spacing.md,
     paddingVertical: spacing.sm,
   },
-  text: { paddingLeft: spacing.md, paddingRight: spacing.xs },
-});
+}));

@@ -43,14 +43,7 @@ export function TodoSheet({ openTodo, onClose }: TodoSheetProps): ReactElement |
       isOpen={openTodo !== null}
       onClose={onClose}
       title={getTodoTitle(todo)}
-      footer={
-        <Button
-          label={t('sheet.markDone')}
-          icon="checkmark"
-          isDisabled={openTodo === null}
-          onPress={completeTodo}
-        />
-      }
+      footer={<Button label={t('sheet.markDone')} icon="checkmark" onPress={completeTodo} />}
     >
       <EmptyState
         isCompact

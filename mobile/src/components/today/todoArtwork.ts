@@ -1,4 +1,4 @@
-import type { CareTodo, ChoreTodo } from '@plotling/core/care/todo';
+import type { CareTodo, ChoreTodo, ClearingTodo } from '@plotling/core/care/todo';
 import type { ChoreId } from '@plotling/core/contracts/care';
 import type { Tone } from '../../theme/colors';
 import { EVENT_STYLES } from '../../theme/eventStyles';
@@ -19,6 +19,7 @@ const ARTWORK: Record<CareTodo['type'] | ChoreId, TodoArtwork> = {
   sowIndoors: { icon: 'home', tone: 'info', illustration: 'technique-sow-indoors' },
   prepareSoil: { icon: 'layers', tone: 'warning', illustration: 'technique-soil' },
   hardenOff: { icon: 'partly-sunny', tone: 'warning', illustration: 'technique-harden-off' },
+  clearPlants: { icon: 'cut', tone: 'warning', illustration: 'empty-bed' },
   mulchBeds: { icon: 'leaf', tone: 'warning', illustration: 'technique-mulch' },
   cleanTools: { icon: 'sparkles', tone: 'info', illustration: 'winter-rest' },
   planRotation: { icon: 'grid', tone: 'primary', illustration: 'technique-rotation' },
@@ -26,6 +27,7 @@ const ARTWORK: Record<CareTodo['type'] | ChoreId, TodoArtwork> = {
   checkFrames: { icon: 'hammer', tone: 'warning', illustration: 'technique-support' },
 };
 
-export function getTodoArtwork(todo: CareTodo | ChoreTodo): TodoArtwork {
+export function getTodoArtwork(todo: CareTodo | ChoreTodo | ClearingTodo): TodoArtwork {
+  if (todo.kind === 'clearing') return ARTWORK.clearPlants;
   return ARTWORK[todo.kind === 'care' ? todo.type : todo.choreId];
 }

@@ -1,15 +1,15 @@
 import type { CareTodo, Todo } from '@plotling/core/care/todo';
-import { getCropIds } from '@plotling/core/care/plantCycle';
 import { getCrop } from '@plotling/core/catalogue/crops';
+import { DAYS_PER_WEEK } from '@plotling/core/dates/durations';
 import { countDaysBetween, type LocalDate } from '@plotling/core/dates/localDate';
 import { XP_AWARDS } from '@plotling/core/progress/xp';
-import { formatList } from '@plotling/core/text/formatList';
+import { formatBedName } from '@plotling/core/text/formatBedName';
+import { formatCropNames } from '@plotling/core/text/formatCropNames';
 import { formatRainfall, formatTemperature, type UnitSystem } from '@plotling/core/units/units';
 import { getFixedT } from 'i18next';
 import { formatRelativeDate } from '../../locales/formatDates';
 import { joinDetails } from '../care/recordText';
 
-const DAYS_PER_WEEK = 7;
 const MAXIMUM_NAMED_CROPS = 3;
 
 const t = getFixedT(null, ['today', 'care']);
@@ -25,25 +25,20 @@ export function formatDayInSentence(date: LocalDate, today: LocalDate): string {
   return elapsedDays === -1 ? t('days.tomorrow') : formatRelativeDate(date, today);
 }
 
-function formatCrops(cropIds: string[]): string {
-  const names = cropIds.map((cropId) => getCrop(cropId).pluralName);
-  if (names.length <= MAXIMUM_NAMED_CROPS) return formatList(names);
-  const firstNames = names.slice(0, MAXIMUM_NAMED_CROPS - 1);
-  return formatList([...firstNames, t('care:otherCrops', { count: names.length - firstNames.length })]);
-}
-
 export function getTodoTitle(todo: Todo): string {
   switch (todo.kind) {
     case 'care':
       return todo.cropId
         ? t(`plantTasks.${todo.type}`, { crop: getCrop(todo.cropId).pluralName })
-        : t(`bedTasks.${todo.type}`, { bed: todo.bedName });
+        : t(`bedTasks.${todo.type}`, { bed: formatBedName(todo.bedName) });
     case 'chore':
       return t(`chores.${todo.choreId}.title`);
     case 'planting':
-      return t('plantingTask', { crops: formatCrops(getCropIds(todo.plants)) });
+      return t('plantingTask', { crops: formatCropNames(todo.plants, MAXIMUM_NAMED_CROPS) });
+    case 'clearing':
+      return t('chores.clearPlants.title');
     case 'routine':
-      return t('routineTask', { bed: todo.bedName });
+      return t('routineTask');
   }
 }
 
@@ -86,10 +81,16 @@ export function getTodoDetail(todo: Todo, today: LocalDate, units: UnitSystem): 
         ? getPestCheckDetail(todo, today, units)
         : getCareDetail(todo, today, units);
     case 'chore':
-      return t(`chores.${todo.choreId}.detail`, { crops: formatCrops(todo.cropIds), bed: todo.bedName });
+      return t(`chores.${todo.choreId}.detail`, {
+        crops: formatCropNames(todo.plants, MAXIMUM_NAMED_CROPS),
+        bed: formatBedName(todo.bedName),
+      });
     case 'planting':
-      return todo.status === 'due' ? t('details.plantingOpen', { bed: todo.bedName }) : todo.bedName;
+      if (todo.isDelayedByFrost) return t('details.frostDelay');
+      return joinDetails(todo.bedName, todo.status === 'due' && t('details.plantingOpen'));
+    case 'clearing':
+      return t('chores.clearPlants.detail', { crops: formatCropNames(todo.plants, MAXIMUM_NAMED_CROPS) });
     case 'routine':
-      return t('details.routine');
+      return t('details.routine', { bed: formatBedName(todo.bedName) });
   }
 }

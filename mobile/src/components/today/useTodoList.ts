@@ -1,14 +1,26 @@
 import { getTodoList, type TodoList } from '@plotling/core/care/todoList';
+import type { Climate } from '@plotling/core/contracts/climate';
+import type { Snapshot } from '@plotling/core/contracts/snapshot';
 import type { LocalDate } from '@plotling/core/dates/localDate';
-import { useMemo } from 'react';
+import { lruMemoize } from '@reduxjs/toolkit';
+import { shallowEqual } from 'react-redux';
 import { useClimate, useSnapshot } from '../../api/snapshot';
+import { useToday } from '../../hooks/useToday';
 import { shareResults } from '../../store/shareResults';
 
-const getSharedTodoList = shareResults(getTodoList);
+const getMemoisedTodoList = lruMemoize(shareResults(getTodoList), shallowEqual);
 
-/** Unchanged items keep their identity, so their rows do not re-render. */
-export function useTodoList(today: LocalDate): TodoList {
-  const garden = useSnapshot(({ beds, careTasks, forecast }) => ({ beds, careTasks, forecast }));
+function selectTodoList(
+  { beds, careTasks, forecast }: Snapshot,
+  climate: Climate,
+  today: LocalDate,
+): TodoList {
+  return getMemoisedTodoList({ beds, careTasks, forecast }, climate, today);
+}
+
+/** Selects from today's list. Unchanged items keep their identity, so their rows do not re-render. */
+export function useTodoList<Selection>(selectValue: (todoList: TodoList) => Selection): Selection {
   const climate = useClimate();
-  return useMemo(() => getSharedTodoList(garden, climate, today), [garden, climate, today]);
+  const today = useToday();
+  return useSnapshot((snapshot) => selectValue(selectTodoList(snapshot, climate, today)));
 }

@@ -10,6 +10,7 @@ import { Column } from '../ui/Column';
 import { Text } from '../ui/Text';
 import { ForecastStrip, STRIP_DAY_COUNT } from './ForecastStrip';
 import { MissingWeatherCard } from './MissingWeatherCard';
+import { NoLocationCard } from './NoLocationCard';
 import { WeatherCredit } from './WeatherCredit';
 
 function getDayKey(date: LocalDate, today: LocalDate): 'today' | 'tomorrow' | 'weekday' {
@@ -25,6 +26,8 @@ export function WeatherCard(): ReactElement {
   const days = useSnapshot(
     ({ forecast }) => forecast?.days.filter(({ date }) => date >= today).slice(0, STRIP_DAY_COUNT) ?? [],
   );
+  const hasLocation = useSnapshot(({ user }) => user.lon !== null);
+  if (!hasLocation) return <NoLocationCard />;
   if (days.length === 0) return <MissingWeatherCard />;
 
   const { topic, date } = chooseWeatherAdvice(days, today);

@@ -33,6 +33,7 @@ export const alerts = {
     moreAlerts_other: '{{count}} more alerts',
     moreCrops: '+{{count}}',
     history: 'Alert history',
+    notifications: { title: 'Turn on notifications', message: 'Get alerts on your lock screen' },
     teasers: {
       drought: { title: 'Get early warnings', message: 'Drought, frost and more' },
       frost: { title: 'Add frost alerts', message: 'Plus pests and feeding' },
@@ -57,6 +58,15 @@ export const alerts = {
     related: 'Also waiting',
     howTo: 'What to do',
   },
+  questions: {
+    frost: 'How do I protect my plants from frost?',
+    drought: 'How should I water in a drought?',
+    harvest: 'When can I harvest my {{crops}}?',
+    pest: 'How do I get rid of {{pest}}?',
+    fertiliser: 'When should I feed my {{crops}}?',
+    anomaly: 'What causes slow growth in my {{crops}}?',
+    finding: 'What should I do about {{finding}} on my {{crops}}?',
+  },
   frost: {
     daytime: {
       title: 'Frost tonight, {{low}}',
@@ -70,6 +80,7 @@ export const alerts = {
       title: 'Frost last night, {{low}}',
       message: 'It was coldest around {{time}}. Check your {{crops}}, and lift any covers once it is mild.',
     },
+    finished: { title: 'Finished for the year?', message: 'Clear old plants to stop these alerts' },
     chartTitle: '{{weekday}} night',
     chartLow: 'Low of {{low}}',
     chartLabel: 'Temperature from noon to noon. The low is {{low}} around {{time}}.',
@@ -124,6 +135,8 @@ export const alerts = {
   weather: {
     unavailable: 'Weather data unavailable',
     unavailableMessage: 'Check a local forecast before a cold night. We keep trying.',
+    noLocation: 'Add a location',
+    noLocationMessage: 'See your local 7-day forecast',
     loading: 'Getting your forecast',
     loadingMessage: 'This takes a moment.',
     credit: 'Weather by Open-Meteo.com, CC BY 4.0',
@@ -145,13 +158,13 @@ export const alerts = {
       heat: { title: 'Hot {{when}}', message: 'Water early in the morning, and shade leafy greens.' },
       coldNights: {
         title: 'Chilly nights',
-        message: 'Wait a little to plant out tender crops.',
+        message: 'Tender crops need shelter or a cover.',
       },
-      soakingRain: { title: 'Good rain {{when}}', message: 'Let it do the watering for you that day.' },
+      soakingRain: { title: 'Good rain {{when}}', message: 'Let it do the watering for you.' },
       dry: { title: 'A dry week ahead', message: 'Water when the soil feels dry a knuckle deep.' },
       showers: {
         title: 'Some rain {{when}}',
-        message: 'Feel the soil before you water. It may still be damp.',
+        message: 'Feel the soil before you water.',
       },
       settled: { title: 'Steady weather', message: 'A good time to walk round and look under the leaves.' },
     },

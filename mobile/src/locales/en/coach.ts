@@ -1,5 +1,6 @@
 export const coach = {
   title: 'Coach',
+  ask: 'Ask the coach',
   eyebrow_one: 'Knows your plant',
   eyebrow_other: 'Knows your {{count}} plants',
   eyebrowWithoutPlants: 'Knows your climate',

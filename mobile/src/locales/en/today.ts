@@ -15,14 +15,9 @@ export const today = {
   allDone: { title: 'All done for today', message: 'Your plants are cared for.' },
   nothingDue: { title: 'Nothing due today', message: 'Enjoy a look around the garden.' },
   resting: { title: 'Your garden is resting', message: 'Nothing needs you today. Spring is on its way.' },
-  checkIn: {
-    title: 'Daily check-in',
-    message: 'Keep your streak',
-    action: 'Check in',
-    doneTitle: 'Checked in',
-    doneMessage: 'See you tomorrow',
-    toast: 'Checked in · +{{xp}} XP',
-  },
+  onlyAlerts: { title: 'Nothing else to do', message: 'Just see to the alert above.' },
+  newSeason: { title: 'Start your new season', message: 'Logs still count towards {{name}}' },
+  checkIn: { action: 'Check in', done: 'Checked in', toast: 'See you tomorrow · +{{xp}} XP' },
   bedTasks: { water: 'Water {{bed}}', feed: 'Feed {{bed}}', pestCheck: 'Check for pests' },
   plantTasks: {
     water: 'Water the {{crop}}',
@@ -30,7 +25,7 @@ export const today = {
     pestCheck: 'Check the {{crop}} for pests',
   },
   plantingTask: 'Plant the {{crops}}',
-  routineTask: 'Set up care for {{bed}}',
+  routineTask: 'Set up a care routine',
   details: {
     done: '+{{xp}} XP · Tap to undo',
     overdue_one: '1 day overdue',
@@ -42,8 +37,9 @@ export const today = {
     freeze: 'Soil is frozen, only {{temperature}} today',
     nextRain: 'No rain until {{day}}',
     lastDone: { water: 'Last watered {{day}}', feed: 'Last fed {{day}}', pestCheck: 'Last checked {{day}}' },
-    plantingOpen: 'Now is the time in {{bed}}',
-    routine: 'Get watering and feeding reminders',
+    plantingOpen: 'Now is the time',
+    frostDelay: 'After the frost has passed',
+    routine: 'For {{bed}}',
   },
   days: {
     today: 'today',
@@ -83,6 +79,12 @@ export const today = {
       detail: 'Get {{crops}} used to outdoors',
       advice:
         'Stand them in a sheltered spot for two hours, then a little longer each day for a week. Bring them in at night.',
+    },
+    clearPlants: {
+      title: 'Check for finished plants',
+      detail: 'Look at the {{crops}}',
+      advice:
+        'Pull out plants that have stopped cropping. Compost the healthy ones, and bin any with disease.',
     },
     mulchBeds: {
       title: 'Cover bare soil',

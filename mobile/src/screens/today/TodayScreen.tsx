@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClimate, useSnapshot } from '../../api/snapshot';
-import { AlertTeaserRow } from '../../components/alerts/AlertTeaserRow';
+import { AlertLinksCard } from '../../components/alerts/AlertLinksCard';
 import { TodayAlerts } from '../../components/alerts/TodayAlerts';
 import { JourneyCard } from '../../components/journey/JourneyCard';
 import { Screen } from '../../components/layout/Screen';
@@ -11,9 +11,9 @@ import { TabHeader } from '../../components/layout/TabHeader';
 import { WeeklyPhotoTasks } from '../../components/photos/WeeklyPhotoTasks';
 import { StreakButton } from '../../components/progress/StreakButton';
 import { TodayProgressTiles } from '../../components/progress/TodayProgressTiles';
-import { CheckInCard } from '../../components/today/CheckInCard';
-import { NoPlantsCard } from '../../components/today/NoPlantsCard';
-import { TodoSections } from '../../components/today/TodoSections';
+import { CurrentTodos } from '../../components/today/CurrentTodos';
+import { NewSeasonCard } from '../../components/today/NewSeasonCard';
+import { UpcomingTodos } from '../../components/today/UpcomingTodos';
 import { IconButton } from '../../components/ui/IconButton';
 import { WeatherCard } from '../../components/weather/WeatherCard';
 import { useRefresh } from '../../hooks/useRefresh';
@@ -27,6 +27,7 @@ export function TodayScreen(): ReactElement {
   const { zone } = useClimate();
   const refreshData = useRefresh();
   const hasPlants = useSnapshot(({ beds }) => beds.some(({ plants }) => plants.length > 0));
+  const isOnJourney = useSnapshot(({ journey }) => journey.completedAt === null);
 
   return (
     <Screen
@@ -46,15 +47,16 @@ export function TodayScreen(): ReactElement {
       }
     >
       <TodayAlerts />
-      {!hasPlants && <JourneyCard />}
-      {!hasPlants && <NoPlantsCard />}
-      <TodoSections hasPlants={hasPlants} />
-      {hasPlants && <JourneyCard />}
-      <WeatherCard />
-      <CheckInCard />
-      <WeeklyPhotoTasks />
+      <NewSeasonCard />
+      {isOnJourney && !hasPlants && <JourneyCard />}
+      <CurrentTodos hasPlants={hasPlants} />
+      {isOnJourney && hasPlants && <JourneyCard />}
       <TodayProgressTiles />
-      <AlertTeaserRow />
+      <WeatherCard />
+      <UpcomingTodos />
+      <WeeklyPhotoTasks />
+      {!isOnJourney && <JourneyCard />}
+      <AlertLinksCard />
     </Screen>
   );
 }

@@ -1,4 +1,5 @@
-import { buildBed, buildCareTask, buildPlant, buildSnapshot } from '@plotling/core/test/builders';
+import { buildAlert } from '@plotling/core/test/alertBuilders';
+import { buildBed, buildCareTask, buildPlant, buildSnapshot, buildUser } from '@plotling/core/test/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { api, renderScreen } from '../../../test/renderScreen';
@@ -25,8 +26,8 @@ function mockWithProfiler(modulePath) {
 jest.mock('../../components/alerts/TodayAlerts', () =>
   mockWithProfiler('../../components/alerts/TodayAlerts'),
 );
-jest.mock('../../components/alerts/AlertTeaserRow', () =>
-  mockWithProfiler('../../components/alerts/AlertTeaserRow'),
+jest.mock('../../components/alerts/AlertLinksCard', () =>
+  mockWithProfiler('../../components/alerts/AlertLinksCard'),
 );
 jest.mock('../../components/journey/JourneyCard', () =>
   mockWithProfiler('../../components/journey/JourneyCard'),
@@ -34,20 +35,22 @@ jest.mock('../../components/journey/JourneyCard', () =>
 jest.mock('../../components/photos/WeeklyPhotoTasks', () =>
   mockWithProfiler('../../components/photos/WeeklyPhotoTasks'),
 );
-jest.mock('../../components/today/CheckInCard', () => mockWithProfiler('../../components/today/CheckInCard'));
+jest.mock('../../components/today/UpcomingTodos', () =>
+  mockWithProfiler('../../components/today/UpcomingTodos'),
+);
 jest.mock('../../components/today/TaskRow', () => mockWithProfiler('../../components/today/TaskRow'));
 jest.mock('../../components/weather/WeatherCard', () =>
   mockWithProfiler('../../components/weather/WeatherCard'),
 );
 
-function renderToday(careTasks = [buildCareTask()], forecast = null) {
+function renderToday(careTasks = [buildCareTask()], snapshotFields = {}) {
   return renderScreen(<TodayScreen />, {
-    snapshot: buildSnapshot({ beds: [buildBed({ plants: [buildPlant()] })], careTasks, forecast }),
+    snapshot: buildSnapshot({ beds: [buildBed({ plants: [buildPlant()] })], careTasks, ...snapshotFields }),
   });
 }
 
 function getWaterTask() {
-  return screen.getByRole('checkbox', { name: /^Water Kitchen bed/ });
+  return screen.getByRole('checkbox', { name: /^Water the Kitchen bed/ });
 }
 
 it('says "1 task" for exactly one task', async () => {
@@ -62,9 +65,25 @@ it.each([
 ])('explains a watering task in weather %j', async (weather, expected) => {
   const day = { date: '2027-05-11', minC: 10, maxC: 20, rainMm: 0, weatherCode: 0, ...weather };
 
-  await renderToday([buildCareTask()], { pastDays: [], days: [day] });
+  await renderToday([buildCareTask()], { forecast: { pastDays: [], days: [day] } });
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('leaves out a task that the alert card repeats', async () => {
+  const details = { type: 'drought', startDate: '2027-05-11', endDate: '2027-05-18', days: [] };
+
+  await renderToday([buildCareTask()], { alerts: [buildAlert({ details })] });
+
+  expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
+});
+
+it('offers a user without coordinates to add a location', async () => {
+  const { onNavigate } = await renderToday([], { user: buildUser({ lon: null }) });
+
+  fireEvent.press(screen.getByRole('button', { name: /^Add a location/ }));
+
+  expect(onNavigate).toHaveBeenCalledWith('ChangeLocation', undefined);
 });
 
 it('re-renders no unrelated card or row when a task is tapped', async () => {
@@ -76,7 +95,7 @@ it('re-renders no unrelated card or row when a task is tapped', async () => {
   fireEvent.press(getWaterTask());
   await screen.findByText('1 of 2 done');
 
-  expect(new Set(onRender.mock.calls.map(([id]) => id))).toEqual(new Set(['Water Kitchen bed']));
+  expect(new Set(onRender.mock.calls.map(([id]) => id))).toEqual(new Set(['Water the Kitchen bed']));
 });
 
 it('logs a task once when it is tapped twice before the log is stored', async () => {
@@ -101,7 +120,7 @@ it('reopens a task after Undo', async () => {
 it('moves a snoozed task to the upcoming list', async () => {
   await renderToday();
 
-  fireEvent.press(screen.getByRole('button', { name: 'Options for Water Kitchen bed' }));
+  fireEvent.press(screen.getByRole('button', { name: 'Options for Water the Kitchen bed' }));
   fireEvent.press(await screen.findByRole('button', { name: '3 days' }));
 
   expect(await screen.findByText('Friday · Snoozed')).toBeOnTheScreen();

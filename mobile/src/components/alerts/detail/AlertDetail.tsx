@@ -5,10 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useQueueWrite } from '../../../hooks/useQueueWrite';
 import { useToast } from '../../../hooks/useToast';
 import { EVENT_STYLES } from '../../../theme/eventStyles';
+import { AskCoachRow } from '../../coach/AskCoachRow';
 import { Screen } from '../../layout/Screen';
 import { StackHeader } from '../../layout/StackHeader';
 import { Button } from '../../ui/Button';
 import { Column } from '../../ui/Column';
+import { ListCard } from '../../ui/ListCard';
 import { QueryFallback } from '../../ui/QueryFallback';
 import { Row } from '../../ui/Row';
 import { PermissionBanner } from '../PermissionBanner';
@@ -16,6 +18,8 @@ import { useAlertAction } from '../useAlertAction';
 import { AlertGuidance } from './AlertGuidance';
 import { AlertPlantList } from './AlertPlantList';
 import { AlertSummary } from './AlertSummary';
+import { FinishedPlantsCard } from './FinishedPlantsCard';
+import { getCoachQuestion } from './getCoachQuestion';
 import { RelatedAlerts } from './RelatedAlerts';
 import { useAlert } from './useAlert';
 
@@ -62,10 +66,14 @@ export function AlertDetail({ alertId }: { alertId: string }): ReactElement {
   return (
     <Screen header={<StackHeader title={t(`types.${alert.type}.name`)} />} footer={footer} hasFooterPanel>
       <AlertSummary alert={alert} />
-      <PermissionBanner />
+      {alert.type === 'frost' && <FinishedPlantsCard alert={alert} />}
       <AlertGuidance alert={alert} />
       <AlertPlantList alert={alert} />
       <RelatedAlerts alert={alert} />
+      <ListCard>
+        <AskCoachRow question={getCoachQuestion(alert)} />
+      </ListCard>
+      <PermissionBanner />
       {harvestSheet}
     </Screen>
   );

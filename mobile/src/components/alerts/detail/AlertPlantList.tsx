@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../../api/snapshot';
 import { sizes } from '../../../theme/spacing';
+import { joinDetails } from '../../care/recordText';
 import { PagedListCard } from '../../garden/PagedListCard';
 import { CropTile } from '../../illustrations/CropTile';
 import { Section } from '../../layout/Section';
@@ -33,7 +34,7 @@ export function AlertPlantList({ alert }: { alert: Alert }): ReactElement | null
             key={id}
             leading={<CropTile cropId={cropId} size={sizes.tile} />}
             title={getCrop(cropId).name}
-            subtitle={[variety, bedName].filter(Boolean).join(' · ')}
+            subtitle={joinDetails(variety, bedName)}
             onPress={() => navigation.navigate('Plant', { plantId: id })}
           />
         )}

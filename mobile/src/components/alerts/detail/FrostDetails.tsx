@@ -1,7 +1,6 @@
-import { formatHour } from '@plotling/core/alerts/alertText';
 import type { AlertDetails } from '@plotling/core/contracts/alerts';
-import { formatWeekday } from '@plotling/core/dates/formatDate';
-import { formatTemperature, type UnitSystem } from '@plotling/core/units/units';
+import { formatHour, formatWeekday } from '@plotling/core/dates/formatDate';
+import { convertExactTemperature, formatTemperature } from '@plotling/core/units/units';
 import { FROST_THRESHOLD_C } from '@plotling/core/weather/thresholds';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,11 +14,6 @@ import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { WeatherCredit } from '../../weather/WeatherCredit';
 
-/** Unlike `convertTemperature`, this does not round, which would draw the curve as steps. */
-function toChartDegrees(temperatureC: number, units: UnitSystem): number {
-  return units === 'us' ? temperatureC * 1.8 + 32 : temperatureC;
-}
-
 export function FrostDetails({ details }: { details: AlertDetails<'frost'> }): ReactElement {
   const { t } = useTranslation('alerts');
   const units = useUnits();
@@ -27,7 +21,7 @@ export function FrostDetails({ details }: { details: AlertDetails<'frost'> }): R
   const low = formatTemperature(minC, units);
   const hourLabels = hours.map(formatHour);
   const points = temperaturesC.flatMap((temperatureC, index) =>
-    temperatureC === null ? [] : { x: index, y: toChartDegrees(temperatureC, units) },
+    temperatureC === null ? [] : { x: index, y: convertExactTemperature(temperatureC, units) },
   );
 
   return (
@@ -44,7 +38,7 @@ export function FrostDetails({ details }: { details: AlertDetails<'frost'> }): R
           series={[{ name: t('frost.series'), color: 'info', points }]}
           formatX={(index) => hourLabels[index] ?? ''}
           formatY={(degrees) => `${Math.round(degrees)}°`}
-          threshold={{ y: toChartDegrees(FROST_THRESHOLD_C, units), label: t('frost.threshold') }}
+          threshold={{ y: convertExactTemperature(FROST_THRESHOLD_C, units), label: t('frost.threshold') }}
           initialX={temperaturesC.indexOf(minC)}
         />
         <WeatherCredit />

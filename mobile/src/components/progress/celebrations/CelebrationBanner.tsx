@@ -1,7 +1,7 @@
 import type { Celebration } from '@plotling/core/contracts/celebrations';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { SlideInUp, SlideOutUp } from 'react-native-reanimated';
+import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { motion } from '../../../theme/motion';
 import { radii } from '../../../theme/radii';
@@ -17,6 +17,9 @@ import { BadgeEmblem } from '../BadgeEmblem';
 import { RankEmblem } from '../ranks/RankEmblem';
 import { STREAK_DAY_STYLES } from '../streak/streakDayStyles';
 import { describeCelebrations, type CelebrationGroup } from './celebrationGroups';
+
+/** The banner appears below a screen's header, so that it hides none of its controls. */
+const HEADER_HEIGHT = sizes.touchTarget + spacing.xxl;
 
 function renderEmblem(celebration: Celebration): ReactElement {
   switch (celebration.type) {
@@ -38,9 +41,9 @@ export function CelebrationBanner({ group }: { group: CelebrationGroup }): React
   return (
     <Animated.View
       testID="celebration-banner"
-      entering={SlideInUp.duration(motion.sheetMs)}
-      exiting={SlideOutUp.duration(motion.standardMs)}
-      style={[styles.banner, { top: insets.top + spacing.xs }]}
+      entering={FadeInUp.duration(motion.sheetMs)}
+      exiting={FadeOutUp.duration(motion.standardMs)}
+      style={[styles.banner, { top: insets.top + HEADER_HEIGHT }]}
     >
       <HeroCard>
         <Row gap="md" style={styles.content}>

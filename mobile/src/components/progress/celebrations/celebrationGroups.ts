@@ -3,15 +3,23 @@ import { formatWeekday } from '@plotling/core/dates/formatDate';
 import { getRank } from '@plotling/core/progress/ranks';
 import { formatList } from '@plotling/core/text/formatList';
 import { getFixedT } from 'i18next';
+import { JOURNEY_BADGE_ID } from '../../journey/stepStyles';
 
 const MAXIMUM_BADGE_NAME_COUNT = 3;
 
 /** The celebrations that share one banner. */
 export type CelebrationGroup = [Celebration, ...Celebration[]];
 
+/** The journey's last step celebrates this badge itself. */
+export function isJourneyBadge(celebration: Celebration): boolean {
+  return celebration.type === 'badge' && celebration.badgeId === JOURNEY_BADGE_ID;
+}
+
 /** Returns the oldest celebration that has a banner. A badge takes every other pending badge with it. */
 export function findNextGroup(celebrations: Celebration[]): CelebrationGroup | undefined {
-  const [oldest, ...others] = celebrations.filter(({ type }) => type !== 'rankCard');
+  const [oldest, ...others] = celebrations.filter(
+    (celebration) => celebration.type !== 'rankCard' && !isJourneyBadge(celebration),
+  );
   if (!oldest) return undefined;
   return oldest.type === 'badge' ? [oldest, ...others.filter(({ type }) => type === 'badge')] : [oldest];
 }

@@ -1,4 +1,5 @@
 import type { SeasonFigures, Yield } from '@plotling/core/contracts/seasonFigures';
+import { MONTHS_PER_YEAR } from '@plotling/core/dates/durations';
 import { formatMonth } from '@plotling/core/dates/formatDate';
 import { getMonth } from '@plotling/core/dates/localDate';
 import { addMonths, type YearMonth } from '@plotling/core/progress/calendarPeriods';
@@ -8,7 +9,6 @@ import { t } from 'i18next';
 import type { Bar } from '../../charts/barChartLayout';
 import { formatTotalYield } from '../seasons/formatTotalYield';
 
-const MONTHS_PER_YEAR = 12;
 const MINIMUM_MONTH_COUNT = 5;
 const NO_YIELD: Yield = { weightG: 0, itemCount: 0, harvestCount: 0 };
 

@@ -2,18 +2,18 @@ import { toInstant } from '@plotling/core/dates/localDate';
 import { XP_AWARDS } from '@plotling/core/progress/xp';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSnapshot } from '../../api/snapshot';
 import { useQueueWrite } from '../../hooks/useQueueWrite';
 import { useServices } from '../../hooks/useRuntime';
 import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
-import { CheckMark } from '../care/CheckMark';
+import { sizes } from '../../theme/spacing';
 import { Button } from '../ui/Button';
-import { IconTile } from '../ui/IconTile';
-import { ListCard } from '../ui/ListCard';
-import { ListRow } from '../ui/ListRow';
+import { Row } from '../ui/Row';
+import { Tag } from '../ui/Tag';
 
-export function CheckInCard(): ReactElement {
+export function CheckInButton(): ReactElement {
   const { t } = useTranslation('today');
   const { clock, playHaptic } = useServices();
   const today = useToday();
@@ -27,20 +27,23 @@ export function CheckInCard(): ReactElement {
     showToast({ message: t('checkIn.toast', { xp: XP_AWARDS.checkIn }) });
   }
 
-  return (
-    <ListCard>
-      <ListRow
-        title={t(isCheckedIn ? 'checkIn.doneTitle' : 'checkIn.title')}
-        subtitle={t(isCheckedIn ? 'checkIn.doneMessage' : 'checkIn.message')}
-        leading={<IconTile icon="flame" tone="harvest" />}
-        trailing={
-          isCheckedIn ? (
-            <CheckMark isChecked />
-          ) : (
-            <Button label={t('checkIn.action')} isCompact onPress={recordCheckIn} />
-          )
-        }
+  if (!isCheckedIn)
+    return (
+      <Button
+        label={t('checkIn.action')}
+        icon="flame"
+        variant="tinted"
+        tone="harvest"
+        isCompact
+        onPress={recordCheckIn}
       />
-    </ListCard>
+    );
+  return (
+    <Row style={styles.done}>
+      <Tag label={t('checkIn.done')} icon="checkmark" />
+    </Row>
   );
 }
+
+// The tag takes the button's height, so the list below does not move.
+const styles = StyleSheet.create({ done: { minHeight: sizes.touchTarget } });

@@ -1,13 +1,15 @@
+import { getCrop } from '@plotling/core/catalogue/crops';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AskCoachRow } from '../coach/AskCoachRow';
 import { CropSheet } from '../crops/CropSheet';
 import { IconTile } from '../ui/IconTile';
 import { ListCard } from '../ui/ListCard';
 import { ListRow } from '../ui/ListRow';
 
-export function GrowingGuideRow({ cropId }: { cropId: string }): ReactElement {
+export function PlantHelpCard({ cropId }: { cropId: string }): ReactElement {
   const { t } = useTranslation('garden');
-  const [isOpen, setIsOpen] = useState(false);
+  const [isGuideOpen, setIsGuideOpen] = useState(false);
   return (
     <>
       <ListCard>
@@ -15,10 +17,11 @@ export function GrowingGuideRow({ cropId }: { cropId: string }): ReactElement {
           title={t('plant.guide')}
           subtitle={t('plant.guideHint')}
           leading={<IconTile icon="book" />}
-          onPress={() => setIsOpen(true)}
+          onPress={() => setIsGuideOpen(true)}
         />
+        <AskCoachRow question={t('plant.coachQuestion', { crop: getCrop(cropId).pluralName })} />
       </ListCard>
-      <CropSheet cropId={isOpen ? cropId : null} onClose={() => setIsOpen(false)} />
+      <CropSheet cropId={isGuideOpen ? cropId : null} onClose={() => setIsGuideOpen(false)} />
     </>
   );
 }

@@ -1,21 +1,34 @@
-import { isWinter } from '@plotling/core/care/chores';
-import type { LocalDate } from '@plotling/core/dates/localDate';
+import { isWinter } from '@plotling/core/care/winter';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClimate } from '../../api/snapshot';
+import { useToday } from '../../hooks/useToday';
 import { SpotIllustration } from '../illustrations/SpotIllustration';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 
-const ILLUSTRATION_WIDTH = 96;
+const ILLUSTRATION_WIDTH = 80;
 
 /** Shown when no item of today's list is open. */
-export function RestCard({ hasDoneItems, today }: { hasDoneItems: boolean; today: LocalDate }): ReactElement {
+export function NothingDueCard({
+  hasDoneItems,
+  hasAlerts,
+}: {
+  hasDoneItems: boolean;
+  hasAlerts: boolean;
+}): ReactElement {
   const { t } = useTranslation('today');
-  const idleState = isWinter(useClimate(), today) ? 'resting' : 'nothingDue';
-  const state = hasDoneItems ? 'allDone' : idleState;
+  const isResting = isWinter(useClimate(), useToday());
+
+  function chooseState(): 'onlyAlerts' | 'allDone' | 'resting' | 'nothingDue' {
+    if (hasAlerts) return 'onlyAlerts';
+    if (hasDoneItems) return 'allDone';
+    return isResting ? 'resting' : 'nothingDue';
+  }
+
+  const state = chooseState();
   return (
     <Card>
       <Row gap="md">
