@@ -6,7 +6,7 @@ import directoriesByHead from './classDirectories.json' with { type: 'json' };
 /** Must equal `HOLDOUT_PERCENT` in training/photos.py. */
 const HOLDOUT_PERCENT = 7;
 
-export type Split = 'test' | 'holdout';
+type Split = 'test' | 'holdout';
 
 export interface LabelledPhoto {
   path: string;

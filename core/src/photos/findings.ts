@@ -142,7 +142,7 @@ const GENERAL_GUIDE: FindingGuide = {
 
 export const FINDING_CODES = [...GUIDES_BY_CODE.keys()];
 
-/** A model server can return a `code` of its own, which gets general advice. */
+/** An unknown `code`, which a newer server can send, gets general advice. */
 export function getFindingGuide(code: string): FindingGuide {
   const { name, howToTell, advice } = GUIDES_BY_CODE.get(code) ?? GENERAL_GUIDE;
   return { name, howToTell, advice };

@@ -11,7 +11,7 @@ const CONDITION_TEMPERATURE = 1.1;
 const VIEW_COUNT = 2;
 
 /** Each list has the probability of every label, highest first. */
-export interface Classification {
+interface Classification {
   subjects: Finding[];
   conditions: Finding[];
   creatures: Finding[];
