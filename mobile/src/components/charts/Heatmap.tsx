@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@plotling/core/dates/durations';
 import { formatWeekday } from '@plotling/core/dates/formatDate';
 import type { DateRange, LocalDate } from '@plotling/core/dates/localDate';
 import { useRef, useState, type ReactElement } from 'react';
@@ -10,13 +11,7 @@ import { Row } from '../ui/Row';
 import { Text } from '../ui/Text';
 import { ChartSurface } from './ChartSurface';
 import { HeatmapCells } from './HeatmapCells';
-import {
-  DAYS_PER_WEEK,
-  findDateAt,
-  getHeatmapLayout,
-  LEVEL_OPACITIES,
-  MONTH_LABEL_HEIGHT,
-} from './heatmapLayout';
+import { findDateAt, getHeatmapLayout, LEVEL_OPACITIES, MONTH_LABEL_HEIGHT } from './heatmapLayout';
 
 interface HeatmapProps {
   /** The text alternative. */

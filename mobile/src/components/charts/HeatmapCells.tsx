@@ -1,10 +1,11 @@
+import { DAYS_PER_WEEK } from '@plotling/core/dates/durations';
 import { formatMonth } from '@plotling/core/dates/formatDate';
 import { getMonth, type LocalDate } from '@plotling/core/dates/localDate';
 import { Fragment, type ReactElement } from 'react';
 import { G, Rect, Text as SvgText } from 'react-native-svg';
 import { spacing } from '../../theme/spacing';
 import { useTheme } from '../../theme/theme';
-import { DAYS_PER_WEEK, getCellOpacity, MONTH_LABEL_HEIGHT, type HeatmapLayout } from './heatmapLayout';
+import { getCellOpacity, MONTH_LABEL_HEIGHT, type HeatmapLayout } from './heatmapLayout';
 import { useAxisLabelProps } from './useAxisLabelProps';
 
 const CELL_GAP = 3;

@@ -1,3 +1,4 @@
+import { DAYS_PER_WEEK } from '@plotling/core/dates/durations';
 import {
   addLocalDays,
   countDaysBetween,
@@ -7,7 +8,6 @@ import {
 } from '@plotling/core/dates/localDate';
 import { listDates } from '@plotling/core/progress/calendarPeriods';
 
-export const DAYS_PER_WEEK = 7;
 export const MONTH_LABEL_HEIGHT = 20;
 
 /** The opacity of a cell, from no record to the highest count. */

@@ -44,8 +44,11 @@ export function BedPlanner({ bedId, sunClass = 'full', header, onSaved }: BedPla
   const saving = useBedSaving(editor, onSaved);
   useUnsavedNotice(!header && editor.hasChanges && !saving.isSaving);
 
-  // From iOS 26, a swipe anywhere on the screen goes back by default, which would compete with dragging.
-  useLayoutEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
+  // The iOS back swipe would compete with a drag. The journey's other steps share this route, so it is restored.
+  useLayoutEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
 
   return (
     <PlannerContext value={{ editor, sheets, placement, arranging, crops, issues, saving }}>

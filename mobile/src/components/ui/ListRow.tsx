@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import type { ColorName } from '../../theme/colors';
 import { sizes, spacing } from '../../theme/spacing';
 import { Column } from './Column';
@@ -12,7 +13,7 @@ interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
-  /** Muted text at the end of the row. */
+  /** Muted text at the end of the row, or below the subtitle with large text. */
   value?: string;
   leading?: ReactNode;
   /** A separate control after the pressable area. It replaces the chevron. */
@@ -29,6 +30,12 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
+  const valueText = value ? (
+    <Text variant="label" color="textMuted" style={!hasLargeText && styles.trailingValue}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -41,12 +48,9 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {hasLargeText && valueText}
       </Column>
-      {value ? (
-        <Text variant="label" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      {!hasLargeText && valueText}
       {onPress && !trailing && <Icon name="chevron-forward" color="textMuted" size={sizes.iconSmall} />}
     </>
   );
@@ -78,5 +82,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.control + spacing.md,
     paddingVertical: spacing.sm,
   },
-  value: { maxWidth: '45%' },
+  trailingValue: { maxWidth: '45%', textAlign: 'right' },
 });

@@ -5,6 +5,7 @@ import type { StarterPlan, StarterTheme } from '@plotling/core/planner/starterPl
 import { formatList } from '@plotling/core/text/formatList';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme/spacing';
 import { BedFrame } from '../../beds/BedFrame';
@@ -27,6 +28,7 @@ interface StarterPlanCardProps {
 
 export function StarterPlanCard({ theme, starterPlan, onPress }: StarterPlanCardProps): ReactElement {
   const { t } = useTranslation('planner');
+  const Container = useHasLargeText() ? Column : Row;
   const { layout, cropIds, startDate } = starterPlan;
   const cellSize = fitCellSize(layout, PREVIEW_BOUNDS);
   const title = t(`starterPlans.${theme}`);
@@ -39,7 +41,7 @@ export function StarterPlanCard({ theme, starterPlan, onPress }: StarterPlanCard
   return (
     <Touchable accessibilityLabel={`${title}. ${contents} ${timing}`} onPress={() => onPress()}>
       <Card style={CARD_STYLE}>
-        <Row gap="md">
+        <Container gap="md">
           <BedFrame size={layout} cellSize={cellSize}>
             {layout.plants.map((plant) => (
               <BedGridPlant key={`${plant.cellX},${plant.cellY}`} plant={plant} cellSize={cellSize} />
@@ -54,7 +56,7 @@ export function StarterPlanCard({ theme, starterPlan, onPress }: StarterPlanCard
               {timing}
             </Text>
           </Column>
-        </Row>
+        </Container>
       </Card>
     </Touchable>
   );

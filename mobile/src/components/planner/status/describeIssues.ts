@@ -1,3 +1,4 @@
+import { groupByKey, type Group } from '@plotling/core/alerts/alertGroups';
 import { getCrop } from '@plotling/core/catalogue/crops';
 import type { Hemisphere } from '@plotling/core/climate/climate';
 import type { BedLayout } from '@plotling/core/contracts/beds';
@@ -34,14 +35,6 @@ interface IssueContext {
   growingPlantIds: ReadonlySet<string>;
 }
 
-type Group<Item> = [key: string, items: [Item, ...Item[]]];
-
-function groupItems<Item>(items: Item[], getKey: (item: Item) => string): Group<Item>[] {
-  const groups = new Map<string, [Item, ...Item[]]>();
-  for (const item of items) groups.set(getKey(item), [item, ...(groups.get(getKey(item)) ?? [])]);
-  return [...groups];
-}
-
 function getConflictKey({ plant, otherPlant }: PlantPairing): string {
   return [plant.cropId, otherPlant.cropId].sort().join();
 }
@@ -52,7 +45,7 @@ function getHintKey({ type, plant, otherCropId }: Hint): string {
 }
 
 function describeConflicts(
-  [key, conflicts]: Group<PlantPairing>,
+  [key, conflicts]: [string, Group<PlantPairing>],
   { growingPlantIds }: IssueContext,
 ): PlanIssue {
   const { reason, basis } = conflicts[0].pairing;
@@ -72,7 +65,7 @@ function describeConflicts(
   };
 }
 
-function describeHints([key, hints]: Group<Hint>, { hemisphere, units }: IssueContext): PlanIssue {
+function describeHints([key, hints]: [string, Group<Hint>], { hemisphere, units }: IssueContext): PlanIssue {
   const { type, plant, otherCropId } = hints[0];
   const crop = getCrop(plant.cropId);
   const values = {
@@ -97,11 +90,10 @@ export function describeIssues(layout: BedLayout, hints: Hint[], context: IssueC
   const latestPlantId = layout.plants.at(-1)?.id ?? '';
   const compareIssues = (first: PlanIssue, second: PlanIssue): number =>
     Number(second.plantIds.includes(latestPlantId)) - Number(first.plantIds.includes(latestPlantId));
-  const conflictGroups = groupItems(findConflicts(layout), getConflictKey);
+  const conflictGroups = [...groupByKey(findConflicts(layout), getConflictKey)];
+  const hintGroups = [...groupByKey(hints, getHintKey)];
   return [
     ...conflictGroups.map((group) => describeConflicts(group, context)).sort(compareIssues),
-    ...groupItems(hints, getHintKey)
-      .map((group) => describeHints(group, context))
-      .sort(compareIssues),
+    ...hintGroups.map((group) => describeHints(group, context)).sort(compareIssues),
   ];
 }
