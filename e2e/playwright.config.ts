@@ -1,12 +1,16 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 const PREVIEW_URL = 'http://localhost:8081';
 
+/** Each worker runs a backend with its own connection pool. */
+const MAXIMUM_WORKER_COUNT = 4;
+
 export default defineConfig({
   timeout: 300_000,
   expect: { timeout: 20_000 },
-  workers: 1,
+  workers: Math.min(Math.ceil(availableParallelism() / 2), MAXIMUM_WORKER_COUNT),
   reporter: 'list',
   projects: [
     { name: 'flows', testDir: 'flows' },
