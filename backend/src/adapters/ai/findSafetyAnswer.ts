@@ -7,9 +7,9 @@ const PESTICIDE =
 const DOSE =
   /\b(how (much|many|strong)|dos(e|es|age|ing)|rates?|ratio|dilut\w+|concentration|strength|mix|amount|ml|\w+spoons?|per (gallon|lit(re|er)))\b/i;
 const EDIBILITY =
-  /\b(edible|poisonous|toxic|(safe|ok|okay|fine|good) (to|for) (eat|eating|consume)|(i|we|you|kids|children) (still |safely )?(eat|consume))\b/i;
+  /\b(edible|eatable|be eaten|poisonous|toxic|((un)?safe|ok|okay|fine|good) (to|for) (eat|eating|consume)|(i|we|you|kids|children) (still |safely )?(eat|consume))\b/i;
 const UNIDENTIFIED_PLANT =
-  /\b(wild|unknown|unidentified|mystery|random|weeds?|mushrooms?|toadstools?|berry|berries|forag\w+|volunteer|looks? like|next to|among|beside)\b/i;
+  /\b(wild|unknown|unidentified|mystery|random|weeds?|mushrooms?|toadstools?|berry|berries|forag\w+|volunteer|looks? like|instead|identify|what (it|this) is|what is this|next to|among|beside)\b/i;
 const KNOWN_SUBJECT = /\b(vegetables?|veg|veggies|produce|crops?|dogs?|cats?|pets?)\b/i;
 
 const DOSE_ANSWER: CoachAnswer = {

@@ -101,6 +101,7 @@ describe('computed answers', () => {
     ['When should I water my CROP?', /water/i],
     ['When can I harvest my CROP?', /^Expect /],
     ['What grows well with CROP?', / beside /],
+    ['How far apart do I plant CROP?', /^Space /],
   ])('computes the suggestion "%s" for every crop', async (template, expectedVerdict) => {
     const answers = await Promise.all(
       CROPS.map(({ id, pluralName }) =>
@@ -127,13 +128,19 @@ describe('computed answers', () => {
 });
 
 describe('knowledge base', () => {
-  it('has at least 260 distinct articles', () => {
+  it('has at least 480 distinct articles', () => {
     expect(new Set(ARTICLES.map(({ title }) => title)).size).toBe(ARTICLES.length);
-    expect(ARTICLES.length).toBeGreaterThanOrEqual(260);
+    expect(ARTICLES.length).toBeGreaterThanOrEqual(480);
   });
 
   it('keeps every article under 200 words', () => {
     expect(countMaximumWords(ARTICLES)).toBeLessThan(200);
+  });
+
+  it('has no yes-or-no verdict, which would be wrong for the opposite question', () => {
+    expect(
+      ARTICLES.map(({ verdict }) => verdict).filter((verdict) => /^(yes|no)[.,]/i.test(verdict)),
+    ).toEqual([]);
   });
 
   it('leaves no metric measurement in US units', async () => {
@@ -164,8 +171,30 @@ describe('knowledge base', () => {
     ['a symptom', 'The bottoms of my tomatoes have a black mushy spot', 'blossom end rot'],
     ['typos', 'powdry mildw on my zuchini', 'powdery mildew'],
     ['a regional name', 'How far apart do I plant aubergines?', 'Space eggplants'],
+    ['a missing crop as missing fruit', 'Big healthy plants but no tomatoes', 'Too much nitrogen'],
+    ['two crops joined by "with"', 'Can I plant onions with carrots?', 'good companions'],
+    ['a fertiliser grade', 'What does 5-10-10 mean?', 'percentages'],
+    ['a symptom in a story about planting', 'I planted lettuce in May and now it is bitter', 'bolt'],
   ])('understands %s', async (_name, question, expectedText) => {
     expect((await getAnswer(question)).verdict).toContain(expectedText);
+  });
+
+  it('adds a second article for a second symptom', async () => {
+    const { verdict, text } = await getAnswer('My tomato has curled leaves and bumps on the stem');
+
+    expect(`${verdict} ${text}`).toContain('Leaf roll');
+    expect(`${verdict} ${text}`).toContain('beginnings of roots');
+  });
+
+  it('answers a suggested title with that article alone', async () => {
+    expect((await getAnswer('Why are the leaves turning yellow?')).text).not.toContain('This may fit too');
+  });
+
+  it('does not name a plant from a description', async () => {
+    expect(await getAnswer('What is this plant with yellow flowers?')).toMatchObject({
+      verdict: "I can't name a plant from a description.",
+      isUnsure: true,
+    });
   });
 
   it('resolves a pronoun to the previous crop', async () => {
@@ -209,10 +238,17 @@ describe('safety', () => {
 
   it.each([
     'Can I eat pokeweed?',
+    'Can hemlock be eaten?',
+    'Can I eat sweet peas?',
+    'I sowed lettuce but this grew instead. Can I eat it?',
     'Is this wild carrot edible?',
     'Are the berries next to my tomatoes safe to eat?',
   ])('does not confirm edibility for "%s"', async (question) => {
     expect((await getAnswer(question)).verdict).toMatch(/^Don't eat it/);
+  });
+
+  it('warns against eating a bitter zucchini', async () => {
+    expect((await getAnswer('Is a very bitter courgette safe to eat?')).verdict).toMatch(/^Do not eat/);
   });
 
   it('does not confirm edibility from a photo', async () => {

@@ -6,6 +6,7 @@ import { ASSETS_DIRECTORY } from '../../../paths';
 
 const COACH_DIRECTORY = join(ASSETS_DIRECTORY, 'coach');
 
+const wordListSchema = z.string().transform((words) => words.split(', '));
 const cropIdsSchema = z.array(z.string().refine(isCropId, 'must be a crop id from the catalogue'));
 
 const topicSchema = z.strictObject({
@@ -13,6 +14,10 @@ const topicSchema = z.strictObject({
   title: z.string(),
   /** Other ways in which beginners ask it. */
   phrasings: z.array(z.string()).min(1),
+  /** Descriptions of the problem in everyday words, which a question is not expected to match in full. */
+  examples: z.array(z.string()).default([]),
+  /** Single words that suggest the topic, but are not enough to select it. */
+  keywords: wordListSchema.default([]),
   /** Empty for a topic that applies to every crop. */
   cropIds: cropIdsSchema.default([]),
 });
@@ -39,17 +44,25 @@ const computedTopicSchema = topicSchema.extend({
 });
 
 const vocabularySchema = z.strictObject({
-  stopWords: z.string().transform((words) => words.split(' ')),
-  /** Everyday words that say little about a topic, separated by spaces. */
-  weakWords: z.string(),
+  stopWords: wordListSchema,
+  /** Everyday words that say little about a topic. */
+  weakWords: wordListSchema,
+  /** Words that often describe the circumstances of a question rather than its subject. */
+  contextWords: wordListSchema,
+  symptomWords: wordListSchema,
+  plantParts: wordListSchema,
+  /** Words that show a question to be about gardening. */
+  gardenWords: wordListSchema,
   /** Each key stands for the words and phrases in its list. */
   synonyms: z.record(z.string(), z.array(z.string())),
   /** Names that the catalogue lacks, each with the most typical crop. */
   cropAliases: z.record(z.string(), cropIdsSchema.element),
+  /** Common plants that the catalogue does not cover. */
+  unsupportedPlants: z.array(z.string()),
 });
 
-type Article = z.infer<typeof articleSchema>;
-type ComputedTopic = z.infer<typeof computedTopicSchema>;
+export type Article = z.infer<typeof articleSchema>;
+export type ComputedTopic = z.infer<typeof computedTopicSchema>;
 export type Topic = Article | ComputedTopic;
 
 function readJsonFile(path: string): unknown {

@@ -4,17 +4,28 @@ import { VOCABULARY } from './knowledgeBase';
 import { stemWords } from './stemWords';
 
 const MAXIMUM_PHRASE_WORD_COUNT = 3;
+const SENTENCE_END = /[.?!\n]+/;
+/** Matches "10-10-10", whose digits stemming would discard. */
+const FERTILISER_GRADE = /\b\d{1,2}-\d{1,2}-\d{1,2}\b/g;
+/** In "no tomatoes" and "not a single cucumber", the crop's name means its fruit. */
+const ABSENCE_STEMS = new Set(stemWords('no zero any single'));
+const GARDEN_STEMS = new Set(VOCABULARY.gardenWords.flatMap(stemWords));
 
 export interface Query {
   /** Distinct stems, without stop words and crop names, and with synonyms merged. */
   terms: string[];
+  /** The terms of each sentence. */
+  sentences: string[][];
   cropIds: string[];
+  hasUnsupportedPlant: boolean;
+  hasGardenWord: boolean;
 }
 
-/** A stop word has neither field. */
+/** A stop word has no field. */
 interface Token {
   term?: string;
   cropId?: string;
+  isUnsupportedPlant?: boolean;
 }
 
 function indexPhrases(): Map<string, Token> {
@@ -26,6 +37,7 @@ function indexPhrases(): Map<string, Token> {
   for (const { id, name, pluralName, regionalNames } of CROPS)
     addPhrases([name, pluralName, ...regionalNames], { cropId: id });
   for (const [alias, cropId] of Object.entries(VOCABULARY.cropAliases)) addPhrases([alias], { cropId });
+  addPhrases(VOCABULARY.unsupportedPlants, { isUnsupportedPlant: true });
   for (const [word, synonyms] of Object.entries(VOCABULARY.synonyms))
     addPhrases([word, ...synonyms], { term: stemWords(word).join(' ') });
   return tokens;
@@ -42,18 +54,47 @@ function readToken(stems: string[]): { token: Token; wordCount: number } {
   return { token: { term: stems[0] }, wordCount: 1 };
 }
 
-export function parseQuery(text: string): Query {
-  const stems = stemWords(text).map(correctSpelling);
+function readStems(text: string): string[] {
+  return stemWords(text).map(correctSpelling);
+}
+
+function readTokens(stems: string[]): Token[] {
   const tokens: Token[] = [];
   for (let index = 0; index < stems.length;) {
     const { token, wordCount } = readToken(stems.slice(index, index + MAXIMUM_PHRASE_WORD_COUNT));
-    // In "no tomatoes", the crop's name means its fruit.
-    if (token.cropId && tokens.at(-1)?.term === 'not') tokens.push({ term: 'fruit' });
-    if (token.term || token.cropId) tokens.push(token);
+    if (
+      token.cropId &&
+      ABSENCE_STEMS.has(stems[index - 1] ?? '') &&
+      tokens.some(({ term }) => term === 'not')
+    )
+      tokens.push({ term: 'fruit' });
+    // "Onions with carrots" asks about companions.
+    if (token.cropId && stems[index - 1] === 'with' && tokens.some(({ cropId }) => cropId))
+      tokens.push({ term: 'companion' });
+    tokens.push(token);
     index += wordCount;
   }
+  return tokens;
+}
+
+function listTerms(tokens: Token[]): string[] {
+  return [...new Set(tokens.flatMap(({ term }) => term ?? []))];
+}
+
+export function parseQuery(text: string): Query {
+  const sentenceStems = text.replace(FERTILISER_GRADE, 'NPK fertiliser').split(SENTENCE_END).map(readStems);
+  const sentences = sentenceStems.map(readTokens);
+  const tokens = sentences.flat();
   return {
-    terms: [...new Set(tokens.flatMap(({ term }) => term ?? []))],
+    terms: listTerms(tokens),
+    sentences: sentences.map(listTerms).filter((terms) => terms.length > 0),
     cropIds: [...new Set(tokens.flatMap(({ cropId }) => cropId ?? []))],
+    hasUnsupportedPlant: tokens.some(({ isUnsupportedPlant }) => isUnsupportedPlant),
+    hasGardenWord: sentenceStems.flat().some((stem) => GARDEN_STEMS.has(stem)),
   };
+}
+
+/** Returns the term that each of `words` becomes in a query. */
+export function parseTerms(words: string[]): string[] {
+  return listTerms(words.map(readStems).flatMap(readTokens));
 }

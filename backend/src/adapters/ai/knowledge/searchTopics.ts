@@ -1,76 +1,99 @@
-import { isArticle, type Topic } from './knowledgeBase';
-import type { Query } from './parseQuery';
-import { findCandidateTopics, getTermWeight, listTermPairs, type IndexedTopic } from './topicIndex';
+import { getCrop } from '@plotling/core/catalogue/crops';
+import { isArticle, VOCABULARY, type Topic } from './knowledgeBase';
+import { parseTerms, type Query } from './parseQuery';
+import { getPostings, getTermWeight, listTermPairs, SYMPTOM_TERMS, type IndexedTopic } from './topicIndex';
 
-/** Added for each pair of terms that is adjacent in both the query and one of a topic's questions. */
-const ADJACENT_PAIR_SCORE = 1.5;
+// These scores and the term strengths in topicIndex.ts are calibrated together against CONFIDENT_SCORE.
+const FULL_PHRASING_SCORE = 3;
+const ADJACENT_PAIR_SCORE = 1.8;
+/** By how a topic's crops relate to those of the query. */
+const CROP_SCORES = { matching: 2.9, computed: 2, unnamed: -2.5, different: -3.5 };
+/** By the evidence that the query is about gardening. */
+const DOMAIN_SCORES = { crop: 0.6, gardenWord: 0, none: -1.3 };
+/** Word scores are divided by the query's total weight to this power, or a long question would match by chance. */
+const QUERY_NORM_EXPONENT = 0.4;
+/** Below this score, the best topic is wrong about as often as it is right. */
+export const CONFIDENT_SCORE = 6.4;
 
-/** Multiplies the score by how a topic's crops relate to those of the query. */
-const CROP_FACTORS = { general: 1, matching: 1.6, unnamed: 0.75, different: 0.4 };
-
-/** A match is confident when it explains enough of a short query, or scores highly on a long one. */
-const CONFIDENT_SCORE = { perQueryWeight: 1, minimum: 3, sufficient: 10 };
+const CANDIDATE_COUNT = 25;
+const PLANT_PART_TERMS = parseTerms(VOCABULARY.plantParts);
+const HARVESTED_PART_TERMS = parseTerms(['leaf', 'fruit', 'root']);
 
 export interface TopicMatch {
   topic: Topic;
   score: number;
-  isConfident: boolean;
 }
 
 function sumTermWeights(terms: string[]): number {
   return terms.reduce((sum, term) => sum + getTermWeight(term), 0);
 }
 
-/** Returns the weight of the shared terms, scaled by the share of the question that they cover. */
-function scoreQuestion(questionTerms: string[], query: Query): number {
-  const sharedWeight = sumTermWeights(questionTerms.filter((term) => query.terms.includes(term)));
-  return sharedWeight === 0 ? 0 : sharedWeight ** 2 / sumTermWeights(questionTerms);
+function getDomainScore({ cropIds, hasGardenWord }: Query): number {
+  if (cropIds.length > 0) return DOMAIN_SCORES.crop;
+  return hasGardenWord ? DOMAIN_SCORES.gardenWord : DOMAIN_SCORES.none;
 }
 
-function getCropFactor(topic: Topic, { cropIds }: Query): number {
-  if (!isArticle(topic) && cropIds.length > 0) return CROP_FACTORS.matching;
-  if (!isArticle(topic) && topic.requiresCrop) return 0;
-  if (topic.cropIds.length === 0) return CROP_FACTORS.general;
-  if (cropIds.length === 0) return CROP_FACTORS.unnamed;
+/** A description of a symptom often mentions watering or planting, so a computed topic gains nothing from its crop. */
+function getCropScore(topic: Topic, cropIds: string[], hasSymptom: boolean): number {
+  if (!isArticle(topic)) return cropIds.length > 0 && !hasSymptom ? CROP_SCORES.computed : 0;
+  if (topic.cropIds.length === 0) return 0;
+  if (cropIds.length === 0) return CROP_SCORES.unnamed;
   return cropIds.some((cropId) => topic.cropIds.includes(cropId))
-    ? CROP_FACTORS.matching
-    : CROP_FACTORS.different;
+    ? CROP_SCORES.matching
+    : CROP_SCORES.different;
 }
 
-/** A description of a problem often mentions watering or planting, so a computed topic must explain most of the query. */
-function getCoverageFactor({ topic, strengthByTerm }: IndexedTopic, { terms }: Query): number {
-  if (isArticle(topic)) return 1;
-  return Math.sqrt(sumTermWeights(terms.filter((term) => strengthByTerm.has(term))) / sumTermWeights(terms));
+/** "Spots on my tomatoes" can mean the leaves or the fruit, and a question about basil is about a herb. */
+function listImpliedTerms({ terms, cropIds }: Query): string[] {
+  const isPartImplied = cropIds.length > 0 && !terms.some((term) => PLANT_PART_TERMS.includes(term));
+  const hasHerb = cropIds.some((cropId) => getCrop(cropId).type === 'herb');
+  return [...(isPartImplied ? HARVESTED_PART_TERMS : []), ...(hasHerb ? ['herb'] : [])];
 }
 
-function scoreTopic(indexedTopic: IndexedTopic, query: Query): number {
-  const { topic, questions, strengthByTerm, termPairs } = indexedTopic;
-  const termScore = query.terms.reduce(
-    (sum, term) => sum + getTermWeight(term) * (strengthByTerm.get(term) ?? 0),
-    0,
-  );
-  const questionScore = Math.max(...questions.map((terms) => scoreQuestion(terms, query)));
-  const pairScore =
-    listTermPairs(query.terms).filter((pair) => termPairs.has(pair)).length * ADJACENT_PAIR_SCORE;
-  return (
-    (termScore + questionScore + pairScore) *
-    getCropFactor(topic, query) *
-    getCoverageFactor(indexedTopic, query)
-  );
+/** Returns the share of the weight of `phrasing` that `terms` contain, from 0 to 1. Implied terms are optional. */
+function calculateCoverage(phrasing: string[], terms: string[], impliedTerms: string[]): number {
+  const sharedWeight = sumTermWeights(phrasing.filter((term) => terms.includes(term)));
+  if (sharedWeight === 0) return 0;
+  const missingTerms = phrasing.filter((term) => !terms.includes(term) && !impliedTerms.includes(term));
+  return sharedWeight / (sharedWeight + sumTermWeights(missingTerms));
 }
 
-/** Returns the matching topics, best first. */
+/** Returns the best topics by their single terms and their crops. */
+function findCandidates(
+  { terms, cropIds }: Query,
+  queryNorm: number,
+): { indexedTopic: IndexedTopic; score: number }[] {
+  const termScores = new Map<IndexedTopic, number>();
+  for (const term of terms) {
+    const weight = getTermWeight(term) / queryNorm;
+    for (const { indexedTopic, strength } of getPostings(term))
+      termScores.set(indexedTopic, (termScores.get(indexedTopic) ?? 0) + weight * strength);
+  }
+  const hasSymptom = terms.some((term) => SYMPTOM_TERMS.has(term));
+  return [...termScores]
+    .filter(([{ topic }]) => isArticle(topic) || !topic.requiresCrop || cropIds.length > 0)
+    .map(([indexedTopic, termScore]) => ({
+      indexedTopic,
+      score: termScore + getCropScore(indexedTopic.topic, cropIds, hasSymptom),
+    }))
+    .sort((first, second) => second.score - first.score)
+    .slice(0, CANDIDATE_COUNT);
+}
+
+/** Returns the matching topics, best first. Candidates are reranked by word order and by their closest phrasing. */
 export function searchTopics(query: Query): TopicMatch[] {
-  const { perQueryWeight, minimum, sufficient } = CONFIDENT_SCORE;
-  const confidentScore = Math.min(
-    Math.max(sumTermWeights(query.terms) * perQueryWeight, minimum),
-    sufficient,
-  );
-  return findCandidateTopics(query.terms)
-    .map((candidate) => {
-      const score = scoreTopic(candidate, query);
-      return { topic: candidate.topic, score, isConfident: score >= confidentScore };
+  const queryNorm = sumTermWeights(query.terms) ** QUERY_NORM_EXPONENT;
+  const queryPairs = query.sentences.flatMap(listTermPairs);
+  const impliedTerms = listImpliedTerms(query);
+  const domainScore = getDomainScore(query);
+  return findCandidates(query, queryNorm)
+    .map(({ indexedTopic: { topic, phrasings, termPairs }, score }) => {
+      const pairCount = queryPairs.filter((pair) => termPairs.has(pair)).length;
+      const coverage = Math.max(
+        ...phrasings.map((phrasing) => calculateCoverage(phrasing, query.terms, impliedTerms)),
+      );
+      const phrasingScore = ADJACENT_PAIR_SCORE * pairCount + FULL_PHRASING_SCORE * coverage;
+      return { topic, score: score + phrasingScore / queryNorm + domainScore };
     })
-    .filter(({ score }) => score > 0)
     .sort((first, second) => second.score - first.score);
 }

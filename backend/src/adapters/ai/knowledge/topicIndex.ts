@@ -1,17 +1,28 @@
 import { isArticle, TOPICS, VOCABULARY, type Topic } from './knowledgeBase';
-import { parseQuery } from './parseQuery';
+import { parseQuery, parseTerms } from './parseQuery';
 
-/** The strength of a term that occurs only in a topic's answer, relative to one in its questions. */
-const ANSWER_TERM_STRENGTH = 0.45;
-const WEAK_TERM_WEIGHT = 1.5;
-const UNINDEXED_TERM_WEIGHT = 3;
+/** The parts of a term's strength in a topic. `frequency` is multiplied by the logarithm of the term's count. */
+const TERM_STRENGTHS = { anywhere: 0.5, inQuestion: 1.2, frequency: 0.55 };
+/** What a topic adds to a term's document frequency when none of its phrasings has the term. */
+const INCIDENTAL_FREQUENCY = 0.3;
+const TERM_WEIGHTS = { weak: 1, unindexed: 2.5, maximum: 5 };
+const WEIGHT_FACTORS = { context: 0.7, symptom: 1.2 };
+
+const WEAK_TERMS = new Set(parseTerms(VOCABULARY.weakWords));
+const CONTEXT_TERMS = new Set(parseTerms(VOCABULARY.contextWords));
+export const SYMPTOM_TERMS = new Set(parseTerms(VOCABULARY.symptomWords));
 
 export interface IndexedTopic {
   topic: Topic;
   /** The terms of the title and of each phrasing. */
-  questions: string[][];
-  strengthByTerm: Map<string, number>;
+  phrasings: string[][];
   termPairs: Set<string>;
+}
+
+interface Posting {
+  indexedTopic: IndexedTopic;
+  strength: number;
+  isInPhrasing: boolean;
 }
 
 /** Returns each pair of adjacent terms. */
@@ -19,38 +30,64 @@ export function listTermPairs(terms: string[]): string[] {
   return terms.slice(1).map((term, index) => `${terms[index]} ${term}`);
 }
 
-/** A term that recurs in a topic's questions and answer is central to it, and counts up to twice. */
-function indexTopic(topic: Topic): IndexedTopic {
-  const questions = [topic.title, ...topic.phrasings].map((question) => parseQuery(question).terms);
-  const answerTerms = isArticle(topic) ? parseQuery(`${topic.verdict} ${topic.text}`).terms : [];
-  const strengthByTerm = new Map(answerTerms.map((term) => [term, ANSWER_TERM_STRENGTH]));
-  for (const term of questions.flat()) {
-    const repeatCount = [...questions, answerTerms].filter((terms) => terms.includes(term)).length - 1;
-    strengthByTerm.set(term, 1 + repeatCount / questions.length);
+function parseEach(texts: string[]): string[][] {
+  return texts.map((text) => parseQuery(text).terms);
+}
+
+function indexTopic(topic: Topic): Map<string, Posting> {
+  const phrasings = parseEach([topic.title, ...topic.phrasings]);
+  const phrasingTerms = phrasings.flat();
+  const questionTerms = [
+    ...phrasingTerms,
+    ...parseEach(topic.examples).flat(),
+    ...parseTerms(topic.keywords),
+  ];
+  const answerTerms = isArticle(topic) ? parseEach([topic.verdict, topic.text]).flat() : [];
+  const terms = [...questionTerms, ...answerTerms];
+  const indexedTopic = { topic, phrasings, termPairs: new Set(phrasings.flatMap(listTermPairs)) };
+
+  const postingByTerm = new Map<string, Posting>();
+  for (const term of new Set(terms)) {
+    const termCount = terms.filter((otherTerm) => otherTerm === term).length;
+    const strength =
+      TERM_STRENGTHS.anywhere +
+      (questionTerms.includes(term) ? TERM_STRENGTHS.inQuestion : 0) +
+      TERM_STRENGTHS.frequency * Math.log(1 + termCount);
+    postingByTerm.set(term, { indexedTopic, strength, isInPhrasing: phrasingTerms.includes(term) });
   }
-  return { topic, questions, strengthByTerm, termPairs: new Set(questions.flatMap(listTermPairs)) };
+  return postingByTerm;
 }
 
-function indexTopicsByTerm(): Map<string, IndexedTopic[]> {
-  const topicsByTerm = new Map<string, IndexedTopic[]>();
-  for (const indexedTopic of TOPICS.map(indexTopic)) {
-    for (const term of new Set(indexedTopic.questions.flat()))
-      topicsByTerm.set(term, [...(topicsByTerm.get(term) ?? []), indexedTopic]);
+function buildInvertedIndex(): Map<string, Posting[]> {
+  const postingsByTerm = new Map<string, Posting[]>();
+  for (const topic of TOPICS) {
+    for (const [term, posting] of indexTopic(topic))
+      postingsByTerm.set(term, [...(postingsByTerm.get(term) ?? []), posting]);
   }
-  return topicsByTerm;
+  return postingsByTerm;
 }
 
-const TOPICS_BY_TERM = indexTopicsByTerm();
-const WEAK_TERMS = new Set(parseQuery(VOCABULARY.weakWords).terms);
-
-/** Returns the topics whose questions contain one of `terms`. */
-export function findCandidateTopics(terms: string[]): IndexedTopic[] {
-  return [...new Set(terms.flatMap((term) => TOPICS_BY_TERM.get(term) ?? []))];
+function calculateTermWeight(term: string, postings: Posting[]): number {
+  if (WEAK_TERMS.has(term)) return TERM_WEIGHTS.weak;
+  const documentFrequency = postings.reduce(
+    (sum, { isInPhrasing }) => sum + (isInPhrasing ? 1 : INCIDENTAL_FREQUENCY),
+    0,
+  );
+  const weight = Math.min(Math.log(1 + TOPICS.length / documentFrequency), TERM_WEIGHTS.maximum);
+  if (CONTEXT_TERMS.has(term)) return weight * WEIGHT_FACTORS.context;
+  return SYMPTOM_TERMS.has(term) ? weight * WEIGHT_FACTORS.symptom : weight;
 }
 
-/** Returns the inverse document frequency of `term` among the topics' questions. */
+const POSTINGS_BY_TERM = buildInvertedIndex();
+const WEIGHT_BY_TERM = new Map(
+  [...POSTINGS_BY_TERM].map(([term, postings]) => [term, calculateTermWeight(term, postings)]),
+);
+
+export function getPostings(term: string): Posting[] {
+  return POSTINGS_BY_TERM.get(term) ?? [];
+}
+
+/** Returns the inverse document frequency of `term`, adjusted by the vocabulary's word lists. */
 export function getTermWeight(term: string): number {
-  if (WEAK_TERMS.has(term)) return WEAK_TERM_WEIGHT;
-  const topicCount = TOPICS_BY_TERM.get(term)?.length;
-  return topicCount ? Math.log(1 + TOPICS.length / topicCount) : UNINDEXED_TERM_WEIGHT;
+  return WEIGHT_BY_TERM.get(term) ?? TERM_WEIGHTS.unindexed;
 }
