@@ -4,6 +4,7 @@ import { MAXIMUM_TICKET_LENGTH, TICKET_STATES } from '@plotling/core/contracts/t
 import type { Instant } from '@plotling/core/dates/localDate';
 import { TIERS } from '@plotling/core/tiers/tiers';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isDatabaseUnavailable } from '../../database/databaseErrors';
 import { ApiError } from '../../http/apiError';
 
 const INSTANT_FORMAT = new Intl.DateTimeFormat('en-GB', {
@@ -37,13 +38,17 @@ export function renderPage(reply: FastifyReply, templateName: string, values: ob
     .view(templateName, { ...values, agentEmail: reply.request.agentEmail, csrfToken: reply.generateCsrf() });
 }
 
+function getErrorStatus(error: FastifyError | ApiError): number {
+  if (error instanceof ApiError) return STATUS_BY_ERROR_CODE[error.body.code];
+  return isDatabaseUnavailable(error) ? 503 : (error.statusCode ?? 500);
+}
+
 export function handlePageError(
   error: FastifyError | ApiError,
   request: FastifyRequest,
   reply: FastifyReply,
 ): FastifyReply {
-  const status =
-    error instanceof ApiError ? STATUS_BY_ERROR_CODE[error.body.code] : (error.statusCode ?? 500);
+  const status = getErrorStatus(error);
   if (status === 401) return reply.redirect('/admin/sign-in', 303);
   if (status >= 500) request.log.error({ err: error }, 'request failed');
   return renderPage(reply.code(status), 'error', {

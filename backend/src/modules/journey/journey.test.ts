@@ -1,5 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
-import { createBed, getSuccessBody } from '../../../test/gardenFixtures';
+import { getSuccessBody } from '../../../test/gardenFixtures';
 import { setUpTestApp } from '../../../test/testApp';
 
 const testApp = setUpTestApp();

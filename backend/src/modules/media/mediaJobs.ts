@@ -1,13 +1,14 @@
 import type { Dependencies } from '../../dependencies';
 import type { Job } from '../../jobs/job';
+import { DAY_MS, getOffsetInstant } from '../../time/clock';
 import { runUserTransaction } from '../users/userTransaction';
 import { deleteUnreferencedRows, findUnreferencedFileOwners } from './mediaRepository';
 
-const RETENTION_MS = 7 * 24 * 60 * 60 * 1000;
+const RETENTION_MS = 7 * DAY_MS;
 
 /** Rows are committed as deleted only after their files are gone, so the next run completes an interrupted one. */
 export async function deleteUnreferencedMedia(dependencies: Dependencies): Promise<void> {
-  const createdBefore = new Date(dependencies.clock.getNow().getTime() - RETENTION_MS).toISOString();
+  const createdBefore = getOffsetInstant(dependencies.clock.getNow(), -RETENTION_MS);
   for (const owner of await findUnreferencedFileOwners(dependencies.database, createdBefore)) {
     await runUserTransaction(owner, dependencies, async ({ database }) => {
       for (const file of await deleteUnreferencedRows(database, owner.id, createdBefore)) {

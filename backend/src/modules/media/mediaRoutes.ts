@@ -5,6 +5,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/httpServer';
 import { readPhoto, storePhoto } from './mediaService';
+import { parseMultipartBody } from './parseMultipartBody';
 
 const uploadSchema = z.object({
   id: idSchema.optional(),
@@ -15,12 +16,14 @@ export function registerMediaRoutes(app: HttpServer, dependencies: Dependencies)
   // The nested scope keeps the multipart parser away from the JSON routes.
   app.register(async (uploadScope: HttpServer) => {
     await uploadScope.register(multipart, {
-      attachFieldsToBody: 'keyValues',
       limits: { fileSize: MAXIMUM_UPLOAD_MEGABYTES * 1024 ** 2, files: 1, fields: 5, fieldSize: 100 },
     });
     uploadScope.post(
       '/media',
-      { schema: { body: uploadSchema, response: { 200: mediaKeySchema } } },
+      {
+        preValidation: parseMultipartBody,
+        schema: { consumes: ['multipart/form-data'], body: uploadSchema, response: { 200: mediaKeySchema } },
+      },
       (request) => storePhoto(request.user, request.body, dependencies),
     );
   });

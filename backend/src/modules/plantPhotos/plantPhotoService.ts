@@ -23,13 +23,13 @@ import {
 type DatedPhoto = PlantPhotoInput & Pick<PlantPhotoRow, 'localDate' | 'isoWeek'>;
 type AnalysedPhoto = DatedPhoto & Pick<PlantPhotoRow, 'score' | 'findings' | 'leafCover'>;
 
+/** Reading needs no tier, so photos stay readable after a downgrade. */
 export async function listPlantPhotos(
   user: UserRow,
   plantId: string,
   { database }: Dependencies,
 ): Promise<PlantPhoto[]> {
   await requireOwnPlant({ database, user }, plantId);
-  assertFeature(user, 'growthMonitoring');
   return findPlantPhotos(database, plantId);
 }
 
