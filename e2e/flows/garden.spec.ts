@@ -80,6 +80,18 @@ test('keeps a half-typed harvest, and ends the plant with a final harvest', asyn
   await expect.poll(async () => (await user.get(`/plants/${plant.id}`)).body.status).toBe('harvested');
 });
 
+test('drafts a question for the coach from Plant detail', async ({ page, backend, openApp }) => {
+  const user = await backend.createUser();
+  await createWateredBed(user);
+  await openApp(user);
+  await openBed(page);
+  await openPlant(page, 'Tomato');
+
+  await getButton(page, /^Ask the coach/).tap();
+
+  await expect(page.getByLabel('Your question')).toHaveValue('How do I care for my tomatoes?');
+});
+
 test('renames and deletes a bed', async ({ page, backend, openApp }) => {
   const user = await backend.createUser();
   await createWateredBed(user);

@@ -46,6 +46,13 @@ test('plants', async ({ page, backend, openApp }) => {
   await getButton(page, 'Log harvest').tap();
   await getButton(page, 'Save harvest').tap();
   await captureScreen(page, 'garden/log-harvest');
+  await page.getByLabel('How many').fill('4');
+  await page.getByRole('switch', { name: 'Final harvest' }).tap();
+  await getButton(page, 'Save harvest').tap();
+  await getButton(page, 'Cancel').waitFor();
+  await captureScreen(page, 'garden/final-harvest');
+  await getButton(page, 'Cancel').tap();
+  await getButton(page, 'Save harvest').waitFor();
   await closeSheet(page);
 
   await getButton(page, 'Plant options').tap();

@@ -64,11 +64,11 @@ test('Today in a new year, with plants that nobody ended', async ({ page, backen
   await backend.setClock('2028-01-11T10:00:00-06:00');
   await backend.post('/dev/jobs/alerts');
   await openApp(user);
+  const clearingTask = getButton(page, /^Check for finished plants/);
+  await clearingTask.waitFor();
   await captureFullLength(page, 'today/winter-full');
 
-  await getButton(page, /^Check for finished plants/)
-    .first()
-    .tap();
+  await clearingTask.tap();
   await page.getByRole('checkbox', { name: 'Tomato' }).tap();
   await captureScreen(page, 'today/clearing-sheet');
   await closeSheet(page);

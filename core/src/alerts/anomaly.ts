@@ -1,10 +1,10 @@
 import type { AlertPlant } from '../contracts/alerts';
 import { getIsoWeekKey, type LocalDate } from '../dates/localDate';
+import { LIKELY_CONFIDENCE } from '../photos/findings';
 import type { AlertCandidate } from './alertCandidate';
 
 const COMPARED_SCORE_COUNT = 3;
 const MINIMUM_SCORE_DROP = 15;
-const MINIMUM_FINDING_CONFIDENCE = 0.7;
 
 interface PhotoAnalysis {
   score: number;
@@ -17,7 +17,7 @@ interface DatedPhotoAnalysis extends PhotoAnalysis {
 }
 
 function isConfidentFinding({ confidence }: { confidence: number }): boolean {
-  return confidence >= MINIMUM_FINDING_CONFIDENCE;
+  return confidence >= LIKELY_CONFIDENCE;
 }
 
 /**

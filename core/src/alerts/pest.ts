@@ -1,4 +1,4 @@
-import { getPestActiveMonths, PESTS, type Pest } from '../catalogue/pests';
+import { getPestActiveMonths, occursInRegion, PESTS, type Pest } from '../catalogue/pests';
 import type { AlertPlant } from '../contracts/alerts';
 import type { Climate } from '../contracts/climate';
 import { getMonth, getYear, toLocalDate, type DateRange, type LocalDate } from '../dates/localDate';
@@ -22,13 +22,16 @@ function findCurrentSeason(pest: Pest, activeMonths: number[], today: LocalDate)
 }
 
 /** Returns the active periods that include `today`. The newest comes first, then the pest with more hosts. */
-export function findPestSeasons(climate: Pick<Climate, 'zone' | 'lat'>, today: LocalDate): PestSeason[] {
-  return PESTS.flatMap(
-    (pest) => findCurrentSeason(pest, getPestActiveMonths(pest, climate), today) ?? [],
-  ).sort(
-    (first, second) =>
-      second.startDate.localeCompare(first.startDate) || second.hostCropIds.size - first.hostCropIds.size,
-  );
+export function findPestSeasons(
+  climate: Pick<Climate, 'zone' | 'lat' | 'timeZone'>,
+  today: LocalDate,
+): PestSeason[] {
+  return PESTS.filter((pest) => occursInRegion(pest, climate))
+    .flatMap((pest) => findCurrentSeason(pest, getPestActiveMonths(pest, climate), today) ?? [])
+    .sort(
+      (first, second) =>
+        second.startDate.localeCompare(first.startDate) || second.hostCropIds.size - first.hostCropIds.size,
+    );
 }
 
 export function findPestAlerts(plants: AlertPlant[], seasons: PestSeason[]): AlertCandidate[] {

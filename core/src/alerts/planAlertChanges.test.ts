@@ -39,7 +39,7 @@ function buildBusyGarden(tier) {
     minC: 1,
     dailyRainMm: NO_RAIN,
     plants: [buildPlant({ plantedOn: '2027-02-25' })],
-    pestSeasons: findPestSeasons({ zone: '9a', lat: 30 }, '2027-05-11'),
+    pestSeasons: findPestSeasons({ zone: '9a', lat: 30, timeZone: 'America/Chicago' }, '2027-05-11'),
   });
 }
 
@@ -126,7 +126,7 @@ describe('an open drought alert', () => {
 describe('pest pacing', () => {
   const garden = buildGarden({
     plants: ['tomato', 'kale', 'zucchini'].map((cropId) => buildPlant({ cropId })),
-    pestSeasons: findPestSeasons({ zone: '9a', lat: 30 }, '2027-05-11'),
+    pestSeasons: findPestSeasons({ zone: '9a', lat: 30, timeZone: 'America/Chicago' }, '2027-05-11'),
   });
 
   it('starts with 3 alerts', () => {

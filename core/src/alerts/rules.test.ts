@@ -111,9 +111,21 @@ describe('fertiliser', () => {
 
 describe('pest', () => {
   function findAphidAlert({ cropId = 'lettuce', lat = 45, today }) {
-    const alerts = findPestAlerts([buildPlant({ cropId })], findPestSeasons({ zone: '5a', lat }, today));
+    const alerts = findPestAlerts(
+      [buildPlant({ cropId })],
+      findPestSeasons({ zone: '5a', lat, timeZone: 'America/Chicago' }, today),
+    );
     return alerts.find(({ targetId }) => targetId === 'aphid');
   }
+
+  it.each([
+    ['America/Chicago', true],
+    ['Europe/London', false],
+  ])('reports whether %s has a hornworm season: %s', (timeZone, expected) => {
+    const seasons = findPestSeasons({ zone: '8a', lat: 45, timeZone }, '2027-07-15');
+
+    expect(seasons.some(({ pestId }) => pestId.includes('hornworm'))).toBe(expected);
+  });
 
   it('warns in an active month', () => {
     expect(findAphidAlert({ today: '2027-07-01' })).toBeDefined();

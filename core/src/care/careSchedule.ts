@@ -15,11 +15,11 @@ export interface ScheduleContext {
 
 type Schedule = Pick<CareTodo, 'dueOn' | 'reason' | 'nextRainOn'>;
 
-/** A task is never due before it existed or before its plants grew. A first feed waits for one interval. */
+/** A task is never due before it existed or before its plants grew. A first feed or pest check waits for one interval. */
 function getEarliestDueDate(task: CareTask, activeSince: LocalDate, lastDoneOn: LocalDate | null): LocalDate {
-  const isFirstFeed = task.type === 'feed' && (lastDoneOn === null || lastDoneOn < activeSince);
+  const waitsOneInterval = task.type !== 'water' && (lastDoneOn === null || lastDoneOn < activeSince);
   return getLaterDate(
-    isFirstFeed ? addLocalDays(activeSince, task.intervalDays) : activeSince,
+    waitsOneInterval ? addLocalDays(activeSince, task.intervalDays) : activeSince,
     task.createdOn,
   );
 }

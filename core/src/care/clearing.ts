@@ -30,13 +30,18 @@ function hasPassedFirstFrost(
     .some((frostDate) => plantedOn < frostDate && frostDate < today);
 }
 
-/** Asks about the plants that have probably finished. Only the user can end a plant. */
-export function getClearingTodos(bed: Bed, climate: Climate, today: LocalDate): ClearingTodo[] {
+function wasRecentlyChecked(bed: Bed, today: LocalDate): boolean {
   const log = findChoreLog(bed, 'clearPlants');
-  if (log && countDaysBetween(log.localDate, today) < REPEAT_DAYS) return [];
-  const plants = bed.plants.filter(
-    (plant) => isPlantSpent(plant, today) || hasPassedFirstFrost(plant, climate, today),
-  );
-  if (plants.length === 0) return [];
-  return [{ ...createTodoFields(bed, 'clearing', today, today), kind: 'clearing', plants }];
+  return log !== undefined && countDaysBetween(log.localDate, today) < REPEAT_DAYS;
+}
+
+/** Returns at most one item, which asks about every plant that has probably finished. Only the user can end a plant. */
+export function getClearingTodos(beds: readonly Bed[], climate: Climate, today: LocalDate): ClearingTodo[] {
+  const plants = beds
+    .filter((bed) => !wasRecentlyChecked(bed, today))
+    .flatMap((bed) => bed.plants)
+    .filter((plant) => isPlantSpent(plant, today) || hasPassedFirstFrost(plant, climate, today));
+  const firstBed = beds.find(({ id }) => id === plants[0]?.bedId);
+  if (!firstBed) return [];
+  return [{ ...createTodoFields(firstBed, 'clearing', today, today), kind: 'clearing', plants }];
 }

@@ -46,8 +46,8 @@ describe('routine tasks', () => {
     expect(upcoming).toMatchObject([{ dueOn: '2027-05-14', reason: { type: 'snooze' } }]);
   });
 
-  it('schedules the first feed one interval after planting', () => {
-    const { upcoming } = listTodos({ careTasks: [buildCareTask({ type: 'feed', intervalDays: 14 })] });
+  it.each(['feed', 'pestCheck'])('schedules the first %s one interval after planting', (type) => {
+    const { upcoming } = listTodos({ careTasks: [buildCareTask({ type, intervalDays: 14 })] });
 
     expect(upcoming).toMatchObject([{ dueOn: '2027-05-15' }]);
   });

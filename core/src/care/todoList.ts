@@ -52,7 +52,7 @@ export function getTodoList(
   const todos: Todo[] = [
     ...beds.flatMap((bed) => scheduleBedTasks(bed, activeTasks, context)),
     ...beds.flatMap((bed) => getRoutineTodos(bed, careTasks, context)),
-    ...beds.flatMap((bed) => getClearingTodos(bed, climate, today)),
+    ...getClearingTodos(beds, climate, today),
     ...(preparationTodos.length > 0 ? preparationTodos : getWinterTodos(beds, climate, today)),
     ...beds.flatMap((bed) => getPlantingTodos(bed, climate, forecast, today)),
   ];

@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest';
 import { formatBedName } from './formatBedName';
 import { formatCropNames } from './formatCropNames';
+import { preventQuantityBreaks } from './preventQuantityBreaks';
 
 it.each([
   ['Kitchen bed', 'the Kitchen bed'],
@@ -9,6 +10,10 @@ it.each([
   ["Sam's bed", "“Sam's bed”"],
 ])('writes the bed name %s inside a sentence as %s', (name, expected) => {
   expect(formatBedName(name)).toBe(expected);
+});
+
+it('joins a number to its unit or month, but not to other words', () => {
+  expect(preventQuantityBreaks('2 more at 34 °F on 25 Jun')).toBe('2 more at 34\u00a0°F on 25\u00a0Jun');
 });
 
 it('shortens a long list of crops', () => {

@@ -8,7 +8,7 @@ import { EARLIER_KITCHEN_BED, FENCE_BED, KITCHEN_BED, saveBedPlan, STARTER_BED }
 import type { DemoSession } from './demoSession';
 import { simulateGrowing } from './simulateGrowing';
 
-const GROWER_DAY_COUNT = 28;
+const GROWER_DAY_COUNT = 30;
 const CULTIVATOR_DAY_COUNT = 96;
 const EARLIER_SEASON_DAY_COUNT = 100;
 
@@ -75,7 +75,7 @@ export const DEMO_ACCOUNTS: DemoAccount[] = [
   {
     email: 'grower@plotling.test',
     tier: 'grower',
-    description: 'two beds, planted four weeks ago',
+    description: 'two beds, planted a month ago',
     ageDays: GROWER_DAY_COUNT,
     simulateHistory: simulateGrower,
   },

@@ -1,5 +1,6 @@
 import type { AlertText } from '@plotling/core/alerts/alertText';
 import type { AlertType } from '@plotling/core/contracts/alerts';
+import { preventQuantityBreaks } from '@plotling/core/text/preventQuantityBreaks';
 import type { ReactElement } from 'react';
 import { EVENT_STYLES } from '../../theme/eventStyles';
 import { sizes } from '../../theme/spacing';
@@ -24,10 +25,10 @@ export function AlertHeadline({
     <Row gap="md" align="flex-start">
       <Icon name={icon} color={tone} size={sizes.iconLarge} />
       <Column fill gap="xs">
-        <Text variant="heading">{title}</Text>
+        <Text variant="heading">{preventQuantityBreaks(title)}</Text>
         <Row gap="xs">
           <Text variant="label" fill>
-            {message}
+            {preventQuantityBreaks(message)}
           </Text>
           {hasChevron && <Icon name="chevron-forward" color={tone} size={sizes.iconSmall} />}
         </Row>

@@ -1,6 +1,7 @@
 import type { Group } from '@plotling/core/alerts/alertGroups';
 import type { Alert } from '@plotling/core/contracts/alerts';
 import { useNavigation } from '@react-navigation/native';
+import { preventQuantityBreaks } from '@plotling/core/text/preventQuantityBreaks';
 import type { ReactElement } from 'react';
 import { useUnits } from '../../api/snapshot';
 import { useServices } from '../../hooks/useRuntime';
@@ -16,7 +17,7 @@ export function AlertRow({ alerts, subtitle }: { alerts: Group<Alert>; subtitle?
   const [{ id, type }] = alerts;
   return (
     <ListRow
-      title={title}
+      title={preventQuantityBreaks(title)}
       subtitle={subtitle}
       leading={<IconTile {...EVENT_STYLES[type]} />}
       onPress={() => navigation.navigate('Alert', { alertId: id })}

@@ -9,6 +9,7 @@ import { App } from '../../App';
 import { AlertScreen } from '../../screens/alerts/AlertScreen';
 import { applyWrite } from '../../store/applyWrite';
 import { sessionSlice } from '../../store/sessionSlice';
+import { LineChart } from '../charts/LineChart';
 import { WeatherCard } from '../weather/WeatherCard';
 import { NotificationListener } from './NotificationListener';
 import { TodayAlerts } from './TodayAlerts';
@@ -88,8 +89,9 @@ it('shows the temperature of the tapped hour on the frost chart', async () => {
     snapshot: buildAlertSnapshot([frostAlert]),
     params: { alertId: frostAlert.id },
   });
+  const plot = screen.UNSAFE_getByType(LineChart).find(({ props }) => props.onLayout);
+  fireEvent(plot, 'layout', { nativeEvent: { layout: { width: 320 } } });
   const chart = screen.getByRole('img', { name: /^Temperature/ });
-  fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
 
   fireEvent(chart, 'responderRelease', { nativeEvent: { locationX: 320 } });
 

@@ -1,6 +1,7 @@
 import { CARE_TYPES, type CareType } from '@plotling/core/contracts/care';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { EVENT_STYLES } from '../../theme/eventStyles';
 import { radii } from '../../theme/radii';
 import { spacing } from '../../theme/spacing';
@@ -20,10 +21,11 @@ export function CareTypePicker({
 }): ReactElement {
   const { t } = useTranslation('care');
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Column gap="xs">
       <Text variant="labelStrong">{t('log.type')}</Text>
-      <Row align="stretch" role="radiogroup" aria-label={t('log.type')}>
+      <Row wrap={hasLargeText} align="stretch" role="radiogroup" aria-label={t('log.type')}>
         {CARE_TYPES.map((type) => (
           <Touchable
             key={type}
@@ -31,7 +33,7 @@ export function CareTypePicker({
             aria-checked={type === value}
             accessibilityLabel={t(`types.${type}`)}
             onPress={() => onChange(type)}
-            style={[styles.option, type === value && styles.selected]}
+            style={[styles.option, hasLargeText && styles.halfWidth, type === value && styles.selected]}
           >
             <IconTile {...EVENT_STYLES[type]} />
             <Text variant="captionStrong" color={type === value ? 'onPrimary' : 'text'} align="center">
@@ -54,5 +56,6 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
+  halfWidth: { minWidth: '45%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primary },
 }));

@@ -17,6 +17,7 @@ export function LocalImage({
   return (
     <Image
       source={{ uri: photos.getPhotoUri(photoId) }}
+      accessible
       accessibilityLabel={t('transfer.photo')}
       style={style}
     />

@@ -28,6 +28,7 @@ export function MediaImage({ mediaKey, size, accessibilityLabel, style }: MediaI
   return (
     <Image
       source={source}
+      accessible
       accessibilityLabel={accessibilityLabel}
       style={[{ backgroundColor: colors.primaryTint }, style]}
     />

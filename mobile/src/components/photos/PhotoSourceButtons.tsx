@@ -1,38 +1,39 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Linking } from 'react-native';
 import type { PhotoSource } from '../../device/photos';
-import { useServices } from '../../hooks/useRuntime';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 
-/** Takes or chooses a photo. When camera access is denied, it offers the gallery. */
-export function PhotoSourceButtons({ onPicked }: { onPicked: (photoId: string) => unknown }): ReactElement {
-  const { t } = useTranslation();
-  const { photos } = useServices();
-  const [problem, setProblem] = useState<'cameraDenied' | 'failed' | null>(null);
-  const isCameraDenied = problem === 'cameraDenied';
+interface PhotoSourceButtonsProps {
+  /** Makes the gallery the main action. */
+  isCameraDenied: boolean;
+  onSelect: (source: PhotoSource) => unknown;
+}
 
-  async function pickPhoto(source: PhotoSource): Promise<void> {
-    try {
-      const result = await photos.pickPhoto(source);
-      if (result.status === 'denied') setProblem('cameraDenied');
-      if (result.status === 'picked') onPicked(result.photoId);
-    } catch {
-      setProblem('failed');
-    }
-  }
-
+export function PhotoSourceButtons({ isCameraDenied, onSelect }: PhotoSourceButtonsProps): ReactElement {
+  const { t } = useTranslation(['common', 'photos']);
   return (
     <>
-      {problem && <Banner tone="warning" icon="camera-outline" message={t(`photoSource.${problem}`)} />}
-      {!isCameraDenied && (
-        <Button label={t('photoSource.camera')} icon="camera" onPress={() => pickPhoto('camera')} />
+      {isCameraDenied && (
+        <Banner
+          tone="warning"
+          icon="camera-outline"
+          message={t('photoSource.cameraDenied')}
+          action={{ label: t('photos:openSettings'), onPress: () => Linking.openSettings() }}
+        />
       )}
+      <Button
+        label={t('photoSource.camera')}
+        icon="camera"
+        variant={isCameraDenied ? 'outlined' : 'filled'}
+        onPress={() => onSelect('camera')}
+      />
       <Button
         label={t('photoSource.gallery')}
         icon="images-outline"
         variant={isCameraDenied ? 'filled' : 'outlined'}
-        onPress={() => pickPhoto('gallery')}
+        onPress={() => onSelect('gallery')}
       />
     </>
   );

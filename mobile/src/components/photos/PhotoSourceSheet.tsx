@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PhotoSource } from '../../device/photos';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { PhotoSourceButtons } from './PhotoSourceButtons';
+import { usePhotoPicker } from './usePhotoPicker';
 
 interface PhotoSourceSheetProps {
   isOpen: boolean;
@@ -11,6 +13,7 @@ interface PhotoSourceSheetProps {
   onPicked: (photoId: string) => void;
 }
 
+/** The picker opens only after the sheet has left, because overlapping dismissals block all touches on iOS. */
 export function PhotoSourceSheet({
   isOpen,
   message,
@@ -18,16 +21,25 @@ export function PhotoSourceSheet({
   onPicked,
 }: PhotoSourceSheetProps): ReactElement {
   const { t } = useTranslation();
+  const { isCameraDenied, pickPhoto } = usePhotoPicker(onPicked);
+  const [source, setSource] = useState<PhotoSource | null>(null);
 
-  function handlePicked(photoId: string): void {
-    onClose();
-    onPicked(photoId);
+  /** After a denial, the sheet returns and offers the gallery. */
+  async function openPicker(): Promise<void> {
+    if (source === null) return;
+    if ((await pickPhoto(source)) !== 'denied') onClose();
+    setSource(null);
   }
 
   return (
-    <Sheet isOpen={isOpen} onClose={onClose} title={t('photoSource.title')}>
+    <Sheet
+      isOpen={isOpen && source === null}
+      onClose={onClose}
+      onHidden={openPicker}
+      title={t('photoSource.title')}
+    >
       {message ? <Text color="textMuted">{message}</Text> : null}
-      <PhotoSourceButtons onPicked={handlePicked} />
+      <PhotoSourceButtons isCameraDenied={isCameraDenied} onSelect={setSource} />
     </Sheet>
   );
 }

@@ -1,3 +1,4 @@
+import { isPlantSpent } from '@plotling/core/care/clearing';
 import { hasLeaves, listPlantsDueForPhoto } from '@plotling/core/photos/weeklyPhoto';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,7 +24,9 @@ export function WeeklyPhotoTasks(): ReactElement | null {
   const plantsByBed = useSnapshot(({ beds }) => (hasMonitoring ? beds.map(({ plants }) => plants) : []));
   const pendingEntries = useAppSelector(({ account }) => account.photoQueue.pending);
 
-  const plants = plantsByBed.flat().filter((plant) => hasLeaves(plant, today, hemisphere));
+  const plants = plantsByBed
+    .flat()
+    .filter((plant) => hasLeaves(plant, today, hemisphere) && !isPlantSpent(plant, today));
   if (plants.length === 0) return null;
 
   const queuedPlantIds = new Set(pendingEntries.map(({ payload }) => payload.plantId));

@@ -46,7 +46,7 @@ export function ProgressTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  tile: { width: '100%', flexShrink: 1 },
   card: { flexGrow: 1, paddingHorizontal: spacing.md, paddingVertical: spacing.md },
   title: { flexGrow: 1 },
 });

@@ -4,7 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSnapshot } from '../../api/snapshot';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Card } from '../ui/Card';
+import { Column } from '../ui/Column';
 import { Row } from '../ui/Row';
 import { Sheet } from '../ui/Sheet';
 import { formatMissionStatus } from './missions/formatMissionStatus';
@@ -20,10 +22,11 @@ export function TodayProgressTiles(): ReactElement {
   const mission = useWeeklyMission();
   const [isMissionOpen, setIsMissionOpen] = useState(false);
   const { rankNumber, rank, nextRank, progress } = getRankProgress(xp);
+  const TileLayout = useHasLargeText() ? Column : Row;
 
   return (
     <View>
-      <Row gap="md" align="stretch">
+      <TileLayout gap="md" align="stretch">
         <ProgressTile
           eyebrow={t('ranks.number', { rank: rankNumber })}
           title={rank.name}
@@ -41,7 +44,7 @@ export function TodayProgressTiles(): ReactElement {
           color={mission?.done ? 'primary' : 'gold'}
           onPress={() => setIsMissionOpen(true)}
         />
-      </Row>
+      </TileLayout>
       <Sheet title={t('missions.thisWeek')} isOpen={isMissionOpen} onClose={() => setIsMissionOpen(false)}>
         <Card>
           <WeeklyMissionGroup />

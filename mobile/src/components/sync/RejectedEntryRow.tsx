@@ -1,3 +1,4 @@
+import { RETAKE_REASONS } from '@plotling/core/contracts/plantPhotos';
 import { getInstantDate } from '@plotling/core/dates/localDate';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,9 +21,10 @@ export interface RejectedEntryRowProps {
 }
 
 export function RejectedEntryRow({ title, entry, queue }: RejectedEntryRowProps): ReactElement {
-  const { t } = useTranslation(['sync', 'errors']);
+  const { t } = useTranslation(['sync', 'errors', 'photos']);
   const today = useToday();
   const showToast = useToast();
+  const retakeReason = RETAKE_REASONS.find((reason) => reason === entry.failureReason);
 
   function reportStorageFailure(): void {
     showToast({ message: t('errors:storage') });
@@ -39,17 +41,19 @@ export function RejectedEntryRow({ title, entry, queue }: RejectedEntryRowProps)
           })}
         </Text>
         <Text variant="label" color="danger">
-          {getFailureMessage(entry.failureCode)}
+          {retakeReason ? t(`photos:retake.${retakeReason}.title`) : getFailureMessage(entry.failureCode)}
         </Text>
       </Column>
       <Row wrap>
-        <Button
-          label={t('retry')}
-          accessibilityLabel={t('actionLabel', { action: t('retry'), title })}
-          variant="tinted"
-          isCompact
-          onPress={() => queue.retryRejectedEntry(entry.id).catch(reportStorageFailure)}
-        />
+        {!retakeReason && (
+          <Button
+            label={t('retry')}
+            accessibilityLabel={t('actionLabel', { action: t('retry'), title })}
+            variant="tinted"
+            isCompact
+            onPress={() => queue.retryRejectedEntry(entry.id).catch(reportStorageFailure)}
+          />
+        )}
         <Button
           label={t('discard')}
           accessibilityLabel={t('actionLabel', { action: t('discard'), title })}

@@ -10,7 +10,7 @@ import { getFixedT } from 'i18next';
 import { formatRelativeDate } from '../../locales/formatDates';
 import { joinDetails } from '../care/recordText';
 
-const MAXIMUM_NAMED_CROPS = 3;
+const MAXIMUM_NAMED_CROPS = 2;
 
 const t = getFixedT(null, ['today', 'care']);
 

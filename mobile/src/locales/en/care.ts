@@ -19,7 +19,6 @@ export const care = {
     title: 'Log harvest',
     hint: 'Enter a weight, a count or both.',
     weight: 'Weight',
-    unit: 'Weight unit',
     count: 'How many',
     notePlaceholder: 'How did it taste?',
     isFinal: 'Final harvest',

@@ -1,5 +1,6 @@
 export const photos = {
   title: 'Weekly photo',
+  openSettings: 'Settings',
   replace: 'Retake',
   replaceNote: "A new photo replaces this week's.",
   guide: {

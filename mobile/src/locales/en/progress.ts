@@ -88,9 +88,9 @@ export const progress = {
     doneStatus: 'Done · +{{xp}} XP',
     daysLeft_one: 'Last day',
     daysLeft_other: '{{count}} days left',
-    restTitle: 'Enjoy the weekend',
-    restMessage: 'New mission on Monday',
-    noWeeklyMission: 'Enjoy the weekend. Your next mission starts on Monday.',
+    restTitle: 'Next mission',
+    restMessage: 'Starts on Monday',
+    noWeeklyMission: 'Your next mission starts on Monday.',
     noChallenges: 'New challenges start on {{date}}.',
   },
   celebrations: {

@@ -45,6 +45,14 @@ describe('WeeklyPhotoScreen', () => {
 });
 
 describe('WeeklyPhotoTasks', () => {
+  it('asks for no photo of a plant that has probably finished', async () => {
+    await renderScreen(<WeeklyPhotoTasks />, {
+      snapshot: buildGarden([{ ...PLANT, plantedOn: '2026-05-01' }]),
+    });
+
+    expect(screen.queryByText('Weekly photos')).toBeNull();
+  });
+
   it('renders two rows for 1,000 plants', async () => {
     const plants = Array.from({ length: 1000 }, (_, index) => ({ ...PLANT, id: `plant-${index}` }));
 

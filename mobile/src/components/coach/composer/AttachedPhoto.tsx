@@ -1,10 +1,9 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useServices } from '../../../hooks/useRuntime';
 import { radii } from '../../../theme/radii';
 import { sizes, spacing } from '../../../theme/spacing';
+import { LocalImage } from '../../photos/LocalImage';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Row } from '../../ui/Row';
@@ -18,15 +17,10 @@ export function AttachedPhoto({
   onRemove: () => void;
 }): ReactElement {
   const { t } = useTranslation('coach');
-  const { photos } = useServices();
   return (
     <Card style={styles.card}>
       <Row gap="md">
-        <Image
-          source={{ uri: photos.getPhotoUri(photoId) }}
-          accessibilityLabel={t('photo')}
-          style={styles.thumbnail}
-        />
+        <LocalImage photoId={photoId} style={styles.thumbnail} />
         <Text variant="label" color="textMuted" fill>
           {t('composer.photoAttached')}
         </Text>

@@ -1,6 +1,7 @@
 import { getCrop } from '@plotling/core/catalogue/crops';
 import type { AnswerDetails } from '@plotling/core/contracts/coach';
 import { formatList } from '@plotling/core/text/formatList';
+import { preventQuantityBreaks } from '@plotling/core/text/preventQuantityBreaks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -60,7 +61,7 @@ export function AnswerBubble({
         <Text variant="bodyStrong">{verdict}</Text>
         <Column gap="sm">
           {text.split('\n\n').map((paragraph, index) => (
-            <Text key={index}>{paragraph}</Text>
+            <Text key={index}>{preventQuantityBreaks(paragraph)}</Text>
           ))}
         </Column>
       </Column>

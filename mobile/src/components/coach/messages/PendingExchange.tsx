@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { QuestionDraft } from '../../../api/coach';
-import { useServices } from '../../../hooks/useRuntime';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
@@ -13,12 +13,12 @@ const DOT_INDEXES = [0, 1, 2];
 
 export function PendingExchange({ question: { text, photoId } }: { question: QuestionDraft }): ReactElement {
   const { t } = useTranslation('coach');
-  const { photos } = useServices();
+  useAnnouncement(t('typing'));
   return (
     <Column gap="md">
-      <QuestionBubble text={text.trim()} photoUri={photoId && photos.getPhotoUri(photoId)} />
+      <QuestionBubble text={text.trim()} photoId={photoId} />
       <CoachBubble>
-        <Row aria-live="polite">
+        <Row>
           <Row gap="xs">
             {DOT_INDEXES.map((index) => (
               <TypingDot key={index} index={index} />

@@ -1,10 +1,10 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { radii } from '../../../theme/radii';
 import { spacing } from '../../../theme/spacing';
 import { createStyleHook } from '../../../theme/theme';
+import { LocalImage } from '../../photos/LocalImage';
 import { MediaImage } from '../../photos/MediaImage';
 import { Column } from '../../ui/Column';
 import { Text } from '../../ui/Text';
@@ -15,10 +15,10 @@ interface QuestionBubbleProps {
   text: string;
   photoKey?: string | null;
   /** The photo on this phone, while the question is being sent. */
-  photoUri?: string | null;
+  photoId?: string | null;
 }
 
-export function QuestionBubble({ text, photoKey, photoUri }: QuestionBubbleProps): ReactElement {
+export function QuestionBubble({ text, photoKey, photoId }: QuestionBubbleProps): ReactElement {
   const { t } = useTranslation('coach');
   const styles = useStyles();
   return (
@@ -31,9 +31,7 @@ export function QuestionBubble({ text, photoKey, photoUri }: QuestionBubbleProps
           style={styles.photo}
         />
       ) : null}
-      {photoUri ? (
-        <Image source={{ uri: photoUri }} accessibilityLabel={t('photo')} style={styles.photo} />
-      ) : null}
+      {photoId ? <LocalImage photoId={photoId} style={styles.photo} /> : null}
       {text !== '' && (
         <View style={styles.bubble}>
           <Text color="onPrimary">{text}</Text>

@@ -2,6 +2,7 @@ import { RETAKE_REASONS } from '@plotling/core/contracts/plantPhotos';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getFailureMessage } from '../../../api/errorMessages';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import type { PhotoUpload } from '../../../store/photoQueue';
 import type { RejectedEntry } from '../../../store/syncQueue';
 import { Button } from '../../ui/Button';
@@ -14,10 +15,13 @@ export function RejectionCard({ entry }: { entry: RejectedEntry<PhotoUpload> }):
   const { t } = useTranslation('photos');
   const { retryEntry, discardEntry } = useQueuedPhoto(entry.payload.plantId);
   const retakeReason = RETAKE_REASONS.find((reason) => reason === entry.failureReason);
+  const title = retakeReason ? t(`retake.${retakeReason}.title`) : t('retake.failed');
+  useAnnouncement(title);
+
   return (
-    <Card tone="warning" role="alert">
+    <Card tone="warning">
       <Text variant="heading" role="heading">
-        {retakeReason ? t(`retake.${retakeReason}.title`) : t('retake.failed')}
+        {title}
       </Text>
       <Text variant="label">
         {retakeReason ? t(`retake.${retakeReason}.message`) : getFailureMessage(entry.failureCode)}

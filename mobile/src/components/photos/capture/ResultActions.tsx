@@ -9,7 +9,7 @@ export function ResultActions({ onRetake }: { onRetake: () => void }): ReactElem
   const { t } = useTranslation(['photos', 'common']);
   const navigation = useNavigation();
   return (
-    <Row>
+    <Row wrap>
       <Button
         label={t('replace')}
         icon="camera-outline"
@@ -22,4 +22,4 @@ export function ResultActions({ onRetake }: { onRetake: () => void }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, minWidth: '45%' } });

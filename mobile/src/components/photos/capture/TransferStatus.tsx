@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { getFailureMessage } from '../../../api/errorMessages';
 import { usePhotoTransfer } from '../../../api/plantPhotos';
 import { useAccount } from '../../../hooks/useAccount';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { PhotoTransfer } from '../../../store/photoCache';
 import { useTheme } from '../../../theme/theme';
@@ -27,8 +28,12 @@ export function TransferStatus({ photoId }: { photoId: string }): ReactElement {
   const { photoQueue } = useAccount();
   const isOnline = useIsOnline();
   const transfer = usePhotoTransfer();
+  const isDelayed = !isOnline || transfer?.stage === 'failed';
+  const isActive = transfer?.photoId === photoId && transfer.stage !== 'failed';
+  const title = t(`transfer.${isActive ? transfer.stage : 'waiting'}`);
+  useAnnouncement(isDelayed ? t('transfer.saved') : title);
 
-  if (!isOnline || transfer?.stage === 'failed') {
+  if (isDelayed) {
     const failureCode = isOnline && transfer?.stage === 'failed' ? transfer.failureCode : 'network';
     return (
       <>
@@ -50,10 +55,8 @@ export function TransferStatus({ photoId }: { photoId: string }): ReactElement {
     );
   }
 
-  const isActive = transfer?.photoId === photoId;
-  const title = t(`transfer.${isActive ? transfer.stage : 'waiting'}`);
   return (
-    <Card gap="md" aria-live="polite">
+    <Card gap="md">
       <Row>
         <Text variant="heading" role="heading" fill>
           {title}

@@ -11,6 +11,7 @@ import { PhotoSourceButtons } from '../PhotoSourceButtons';
 import { PhotoSourceSheet } from '../PhotoSourceSheet';
 import { photoStyles } from '../photoStyles';
 import { PhotoResult } from '../result/PhotoResult';
+import { usePhotoPicker } from '../usePhotoPicker';
 import { useQueuedPhoto } from '../useQueuedPhoto';
 import { PhotoGuidance } from './PhotoGuidance';
 import { RejectionCard } from './RejectionCard';
@@ -26,12 +27,13 @@ export function WeeklyPhotoFlow({ plantId }: { plantId: string }): ReactElement 
   const today = useToday();
   const query = usePlantPhotos(plantId);
   const { pendingEntry, rejectedEntry, queuePhoto } = useQueuedPhoto(plantId);
+  const { isCameraDenied, pickPhoto } = usePhotoPicker(queuePhoto);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const photos = query.data ?? [];
   const [latestPhoto] = photos;
 
   const header = <WeeklyPhotoHeader plantId={plantId} />;
-  const sourceButtons = <PhotoSourceButtons onPicked={queuePhoto} />;
+  const sourceButtons = <PhotoSourceButtons isCameraDenied={isCameraDenied} onSelect={pickPhoto} />;
   const resultActions = <ResultActions onRetake={() => setIsSheetOpen(true)} />;
 
   /** Each `key` resets the scroll position. */

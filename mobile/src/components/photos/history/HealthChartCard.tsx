@@ -1,7 +1,6 @@
 import type { PlantPhoto } from '@plotling/core/contracts/plantPhotos';
 import { formatDate } from '@plotling/core/dates/formatDate';
 import { addLocalDays, countDaysBetween } from '@plotling/core/dates/localDate';
-import { MAXIMUM_HEALTH_SCORE } from '@plotling/core/photos/assessPlantHealth';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from '../../charts/LineChart';
@@ -9,9 +8,9 @@ import { Card } from '../../ui/Card';
 import { Column } from '../../ui/Column';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
+import { getScoreDomain } from '../getScoreDomain';
 import { ScoreChangeTag } from './ScoreChangeTag';
 
-const USUAL_MINIMUM_SCORE = 40;
 const MAXIMUM_POINT_COUNT = 26;
 
 /** `photos` is sorted newest first. */
@@ -32,7 +31,6 @@ export function HealthChartCard({
     .slice(0, MAXIMUM_POINT_COUNT)
     .map(({ localDate, score }) => ({ x: countDaysBetween(latestPhoto.localDate, localDate), y: score }))
     .reverse();
-  const hasLowScore = points.some(({ y }) => y < USUAL_MINIMUM_SCORE);
   const scores = points.map(({ x, y }) => `${formatDayOffset(x)}, ${y}`).join('; ');
 
   return (
@@ -55,7 +53,7 @@ export function HealthChartCard({
           series={[{ name: t('health.title'), color: 'primary', points }]}
           formatX={formatDayOffset}
           formatY={String}
-          yDomain={[hasLowScore ? 0 : USUAL_MINIMUM_SCORE, MAXIMUM_HEALTH_SCORE]}
+          yDomain={getScoreDomain(points.map(({ y }) => y))}
         />
       ) : (
         <Text variant="label" color="textMuted">

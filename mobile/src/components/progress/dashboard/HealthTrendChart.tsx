@@ -6,12 +6,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LineChart } from '../../charts/LineChart';
 import type { ChartPoint, ChartSeries } from '../../charts/lineChartLayout';
+import { getScoreDomain } from '../../photos/getScoreDomain';
 import { Chip } from '../../ui/Chip';
 import { ChipRow } from '../../ui/ChipRow';
 import { Text } from '../../ui/Text';
-
-const MAXIMUM_SCORE = 100;
-const USUAL_MINIMUM_SCORE = 40;
 
 type HealthWeeks = SeasonFigures['healthWeeks'];
 
@@ -46,7 +44,6 @@ export function HealthTrendChart({ healthWeeks }: { healthWeeks: HealthWeeks }):
       points: listPoints(healthWeeks, selectedCropId),
     });
   }
-  const hasLowScore = healthWeeks.some(({ score }) => score < USUAL_MINIMUM_SCORE);
 
   return (
     <>
@@ -55,7 +52,7 @@ export function HealthTrendChart({ healthWeeks }: { healthWeeks: HealthWeeks }):
         series={series}
         formatX={formatTimestamp}
         formatY={String}
-        yDomain={[hasLowScore ? 0 : USUAL_MINIMUM_SCORE, MAXIMUM_SCORE]}
+        yDomain={getScoreDomain(healthWeeks.map(({ score }) => score))}
       />
       {series[0]?.points.length === 1 && (
         <Text variant="caption" color="textMuted" align="center">

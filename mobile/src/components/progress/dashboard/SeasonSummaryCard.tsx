@@ -1,4 +1,5 @@
 import type { Season } from '@plotling/core/contracts/seasons';
+import { preventQuantityBreaks } from '@plotling/core/text/preventQuantityBreaks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSeasonSummaryMutation } from '../../../api/progress';
@@ -34,7 +35,7 @@ export function SeasonSummaryCard({ season }: { season: Season }): ReactElement 
     <ChartCard title={t('summary.title')}>
       <Column gap="md">
         {season.summary?.split(/\n{2,}/).map((paragraph, index) => (
-          <SummaryParagraph key={index} text={paragraph} />
+          <SummaryParagraph key={index} text={preventQuantityBreaks(paragraph)} />
         ))}
         <Text variant={season.summary ? 'caption' : 'label'} color="textMuted">
           {season.summary ? t('summary.source', { name: season.name }) : t('summary.pitch')}
