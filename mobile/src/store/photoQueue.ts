@@ -2,6 +2,7 @@ import type { PlantPhoto } from '@plotling/core/contracts/plantPhotos';
 import type { Instant } from '@plotling/core/dates/localDate';
 import type { QueryClient } from '@tanstack/react-query';
 import { getFailureCode } from '../api/apiErrors';
+import { saveQueryCache } from '../api/queryClient';
 import { uploadPhoto } from '../api/uploadPhoto';
 import { updateAccountState } from './accountSlice';
 import { cacheScoredPhoto, PHOTO_TRANSFER_KEY, type PhotoTransfer } from './photoCache';
@@ -71,7 +72,10 @@ export function openPhotoQueue(
   return openSyncQueue<PhotoUpload>({
     storage,
     storageKey: 'photoQueue',
-    sendEntry: ({ payload }) => sendPhoto(runtime, queryClient, payload),
+    async sendEntry({ payload }) {
+      await sendPhoto(runtime, queryClient, payload);
+      await saveQueryCache(queryClient, storage);
+    },
     onStateChange: handleStateChange,
     onFlushed: () => void queryClient.invalidateQueries(),
   });

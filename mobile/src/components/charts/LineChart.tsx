@@ -31,34 +31,36 @@ export function LineChart({ accessibilityLabel, initialX, ...data }: LineChartPr
   return (
     <Column gap="sm">
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} style={styles.plot}>
-        {width > 0 && (
-          <ChartSurface
-            accessibilityLabel={accessibilityLabel}
-            width={width}
-            height={LINE_CHART_HEIGHT}
-            onTap={({ x }) => setTappedX(findNearestX(layout, x))}
-          >
-            <LineChartAxes data={data} layout={layout} />
-            {selectedX !== undefined && (
-              <Line
-                x1={layout.scaleX(selectedX)}
-                x2={layout.scaleX(selectedX)}
-                y1={layout.top}
-                y2={layout.bottom}
-                stroke={colors.border}
-              />
-            )}
-            {data.series.map((series, index) => (
-              <LineChartSeries
-                key={index}
-                series={series}
-                layout={layout}
-                hasArea={!hasSeveralSeries}
-                selectedX={selectedX}
-              />
-            ))}
-          </ChartSurface>
-        )}
+        <ChartSurface
+          accessibilityLabel={accessibilityLabel}
+          width={width}
+          height={LINE_CHART_HEIGHT}
+          onTap={({ x }) => setTappedX(findNearestX(layout, x))}
+        >
+          {width > 0 && (
+            <>
+              <LineChartAxes data={data} layout={layout} />
+              {selectedX !== undefined && (
+                <Line
+                  x1={layout.scaleX(selectedX)}
+                  x2={layout.scaleX(selectedX)}
+                  y1={layout.top}
+                  y2={layout.bottom}
+                  stroke={colors.border}
+                />
+              )}
+              {data.series.map((series, index) => (
+                <LineChartSeries
+                  key={index}
+                  series={series}
+                  layout={layout}
+                  hasArea={!hasSeveralSeries}
+                  selectedX={selectedX}
+                />
+              ))}
+            </>
+          )}
+        </ChartSurface>
       </View>
       {(hasSeveralSeries || selectedX !== undefined) && <LineChartLegend data={data} selectedX={selectedX} />}
     </Column>
