@@ -56,7 +56,7 @@ test('a new user goes from email sign-in to the badge and a planned season', asy
   });
   await test.step('step 6', async () => {
     await expect(page.getByText(/^Day 1 of about \d+$/)).toBeVisible();
-    await getButton(page, 'Log my first harvest').tap();
+    await getButton(page, /^Log harvest/).tap();
     await page.getByLabel('How many').fill('6');
     await getButton(page, 'Save harvest').tap();
     await waitUntilSheetsClose(page);
@@ -201,6 +201,6 @@ for (const { name, date, profile } of JOURNEY_SCENARIOS) {
     await getButton(page, 'Next step').tap();
     await expect(page.getByText(/^Every (\d+ days|day)$/)).toHaveCount(3);
     await getButton(page, 'Save my routine').tap();
-    await expect(page.getByText(/Ready about \d+ days/)).toHaveCount(4);
+    await expect(page.getByText(/About \d+ days to grow/)).toHaveCount(4);
   });
 }

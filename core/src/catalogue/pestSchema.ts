@@ -7,6 +7,8 @@ const monthRangeSchema = z.strictObject({ firstMonth: monthSchema, lastMonth: mo
 /** A record of `data/pests.json`. */
 export const pestSchema = z.strictObject({
   id: z.string(),
+  /** True for a species that is rarely a garden pest outside the Americas. */
+  isAmerican: z.boolean().optional(),
   name: z.string(),
   /** The lower-case form for running text: "aphids". */
   pluralName: z.string(),

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { getCrop, isCropId } from './crops';
-import { getPest, getPestActiveMonths, PESTS } from './pests';
+import { getPest, getPestActiveMonths, occursInRegion, PESTS } from './pests';
 import { pestSchema } from './pestSchema';
 
 describe('pest catalogue', () => {
@@ -32,5 +32,15 @@ describe('getPestActiveMonths', () => {
 
   it('shifts by six months, across New Year, in the southern hemisphere', () => {
     expect(getPestActiveMonths(getPest('tomato-hornworm'), { zone: '8b', lat: -35 })).toEqual([12, 1, 2, 3]);
+  });
+});
+
+describe('occursInRegion', () => {
+  it.each([
+    ['squash-bug', 'America/Chicago', true],
+    ['squash-bug', 'Europe/London', false],
+    ['aphid', 'Europe/London', true],
+  ])('for %s in %s is %s', (pestId, timeZone, expected) => {
+    expect(occursInRegion(getPest(pestId), { timeZone })).toBe(expected);
   });
 });

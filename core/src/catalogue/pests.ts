@@ -17,6 +17,11 @@ export function getPest(pestId: string): Pest {
   return pest;
 }
 
+/** The time zone gives the continent, also for a user without a location. */
+export function occursInRegion(pest: Pest, { timeZone }: Pick<Climate, 'timeZone'>): boolean {
+  return !pest.isAmerican || timeZone.startsWith('America/');
+}
+
 function getZoneBand(zone: string): keyof Pest['activeMonthsByZoneBand'] {
   const zoneNumber = Number.parseInt(zone, 10);
   if (zoneNumber <= MAXIMUM_COLD_ZONE) return 'cold';

@@ -1,18 +1,15 @@
 import { getCrop } from '@plotling/core/catalogue/crops';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useLatestValue } from '../../hooks/useLatestValue';
-import { Section } from '../layout/Section';
 import { Column } from '../ui/Column';
-import { ListCard } from '../ui/ListCard';
 import { Sheet } from '../ui/Sheet';
 import { CropFacts } from './sheet/CropFacts';
 import { CropGuidance } from './sheet/CropGuidance';
 import { CropNeighbours } from './sheet/CropNeighbours';
+import { CropPests } from './sheet/CropPests';
 import { CropSchedule } from './sheet/CropSchedule';
 import { CropSummary } from './sheet/CropSummary';
 import { CropVarieties } from './sheet/CropVarieties';
-import { PestRow } from './sheet/PestRow';
 
 interface CropSheetProps {
   /** Null closes the sheet. */
@@ -24,7 +21,6 @@ interface CropSheetProps {
 
 /** Everything about one crop. A neighbour opens in a further sheet, and closing that returns to this one. */
 export function CropSheet({ cropId, onClose, footer }: CropSheetProps): ReactElement | null {
-  const { t } = useTranslation('crops');
   const [neighbourId, setNeighbourId] = useState<string | null>(null);
   const visibleCropId = useLatestValue(cropId);
 
@@ -41,13 +37,7 @@ export function CropSheet({ cropId, onClose, footer }: CropSheetProps): ReactEle
           <CropNeighbours cropId={crop.id} relation="companion" onCropPress={setNeighbourId} />
           <CropNeighbours cropId={crop.id} relation="antagonist" onCropPress={setNeighbourId} />
           <CropVarieties crop={crop} />
-          <Section title={t('pests.title')}>
-            <ListCard>
-              {crop.pests.map((pestId) => (
-                <PestRow key={pestId} pestId={pestId} />
-              ))}
-            </ListCard>
-          </Section>
+          <CropPests crop={crop} />
         </Column>
       </Sheet>
       <CropSheet cropId={cropId && neighbourId} onClose={() => setNeighbourId(null)} />

@@ -3,6 +3,7 @@ import { countTierUsage } from '@plotling/core/tiers/upgradeOptions';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSnapshot } from '../../api/snapshot';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { Column } from '../ui/Column';
 import { HeroCard } from '../ui/HeroCard';
 import { ProgressBar } from '../ui/ProgressBar';
@@ -16,6 +17,8 @@ export function PlanUsageCard({ trailing }: { trailing: ReactNode }): ReactEleme
   const { t } = useTranslation('plans');
   const tier = useSnapshot(({ user }) => user.tier);
   const usage = useSnapshot(({ beds }) => countTierUsage(beds));
+  const hasLargeText = useHasLargeText();
+  const MeterGroup = hasLargeText ? Column : Row;
   const meters = RESOURCES.map((resource) => ({
     name: t(`gateNames.${resource}`),
     usedCount: usage[resource],
@@ -35,9 +38,9 @@ export function PlanUsageCard({ trailing }: { trailing: ReactNode }): ReactEleme
         </Column>
         {trailing}
       </Row>
-      <Row gap="lg" align="flex-end">
+      <MeterGroup gap="lg">
         {meters.map(({ name, usedCount, limit }) => (
-          <Column key={name} fill gap="xs">
+          <Column key={name} fill={!hasLargeText} gap="xs">
             <Text variant="labelStrong" color="onHero">
               {t(limit === Infinity ? 'usage.unlimited' : 'usage.limited', { name, usedCount, limit })}
             </Text>
@@ -51,7 +54,7 @@ export function PlanUsageCard({ trailing }: { trailing: ReactNode }): ReactEleme
             )}
           </Column>
         ))}
-      </Row>
+      </MeterGroup>
       {meters.some(({ usedCount, limit }) => usedCount > limit) && (
         <Text variant="label" color="onHeroMuted">
           {t('usage.overLimit')}

@@ -15,7 +15,7 @@ import { Card } from '../ui/Card';
 import { Divider } from '../ui/Divider';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
-import { TierTableRow } from './TierTableRow';
+import { MAXIMUM_FONT_SCALE, TierTableRow } from './TierTableRow';
 import { getTierName } from './tierText';
 
 const RESOURCES = Object.keys(TIER_LIMITS) as LimitedResource[];
@@ -47,7 +47,7 @@ export function TierTable({ highlightedTier }: { highlightedTier: Tier }): React
     if (allowance === true) return <Icon name="checkmark-circle" color="primary" />;
     if (allowance === false) return <Icon name="remove" color="textMuted" size={sizes.iconSmall} />;
     return (
-      <Text variant="labelStrong" align="center">
+      <Text maxFontSizeMultiplier={MAXIMUM_FONT_SCALE} variant="labelStrong" align="center">
         {formatAllowance(allowance)}
       </Text>
     );
@@ -60,7 +60,12 @@ export function TierTable({ highlightedTier }: { highlightedTier: Tier }): React
         accessibilityLabel={TIERS.map(getTierName).join(', ')}
         highlightedTier={highlightedTier}
         renderCell={(tier) => (
-          <Text variant="captionStrong" numberOfLines={1} adjustsFontSizeToFit>
+          <Text
+            maxFontSizeMultiplier={MAXIMUM_FONT_SCALE}
+            variant="captionStrong"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
             {getTierName(tier)}
           </Text>
         )}

@@ -9,6 +9,9 @@ import { Text } from '../ui/Text';
 /** Each column is about as wide as its heading. */
 const FLEX_BY_COLUMN = { name: 6, free: 2.6, grower: 3.4, cultivator: 4.2 };
 
+/** At a larger scale, words break within the narrow columns. */
+export const MAXIMUM_FONT_SCALE = 1.3;
+
 interface TierTableRowProps {
   name: string;
   accessibilityLabel: string;
@@ -32,7 +35,7 @@ export function TierTableRow({
       aria-label={accessibilityLabel}
       style={styles.row}
     >
-      <Text variant="label" style={styles.name}>
+      <Text variant="label" maxFontSizeMultiplier={MAXIMUM_FONT_SCALE} style={styles.name}>
         {name}
       </Text>
       {TIERS.map((tier) => (

@@ -28,7 +28,8 @@ export function UpgradeSheet({ gate, onUpgraded, onHidden }: UpgradeSheetProps):
   const { t } = useTranslation(['plans', 'common']);
   const showToast = useToast();
   const billing = useBillingMutation();
-  const hasRoomForArtwork = useWindowDimensions().height >= MINIMUM_HEIGHT_WITH_ARTWORK;
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoomForArtwork = height / fontScale >= MINIMUM_HEIGHT_WITH_ARTWORK;
   const currentTier = useSnapshot(({ user }) => user.tier);
   const usage = useSnapshot(({ beds }) => countTierUsage(beds));
   // The offer keeps the tier that it opened with, so that a purchase does not change it while it slides out.

@@ -9,7 +9,6 @@ import { useClimate } from '../../../api/snapshot';
 import { useToday } from '../../../hooks/useToday';
 import { CropSheet } from '../../crops/CropSheet';
 import { Banner } from '../../ui/Banner';
-import { Row } from '../../ui/Row';
 import { SearchField } from '../../ui/SearchField';
 import { Text } from '../../ui/Text';
 import { RecommendationSection } from './RecommendationSection';

@@ -42,23 +42,11 @@ export function GrowthCard({ plant, remainingDays, onLogHarvest }: GrowthCardPro
     <Card>
       <Row gap="md">
         <CropTile cropId={crop.id} tone={tone} />
-        <Column fill gap="xs">
-          <Column>
-            <Text variant="bodyStrong">{crop.name}</Text>
-            <Text variant="labelStrong" color={tone}>
-              {describeProgress()}
-            </Text>
-          </Column>
-          <ProgressBar
-            accessibilityLabel={t('harvest.progressLabel', { crop: crop.pluralName })}
-            progress={fraction}
-            color={tone}
-          />
-          {hasPredictions && harvestWindow && (
-            <Text variant="captionStrong" color="textMuted">
-              {t('harvest.window', { dates: formatDateRange(harvestWindow) })}
-            </Text>
-          )}
+        <Column fill>
+          <Text variant="bodyStrong">{crop.name}</Text>
+          <Text variant="labelStrong" color={tone}>
+            {describeProgress()}
+          </Text>
         </Column>
         <IconButton
           icon="basket-outline"
@@ -67,6 +55,16 @@ export function GrowthCard({ plant, remainingDays, onLogHarvest }: GrowthCardPro
           onPress={onLogHarvest}
         />
       </Row>
+      <ProgressBar
+        accessibilityLabel={t('harvest.progressLabel', { crop: crop.pluralName })}
+        progress={fraction}
+        color={tone}
+      />
+      {hasPredictions && harvestWindow && (
+        <Text variant="captionStrong" color="textMuted">
+          {t('harvest.window', { dates: formatDateRange(harvestWindow) })}
+        </Text>
+      )}
       <GrowthAdvice crop={crop} stage={stage} />
     </Card>
   );
