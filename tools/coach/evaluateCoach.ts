@@ -43,12 +43,13 @@ async function evaluateCoach(path: string, isVerbose: boolean): Promise<void> {
   }
 
   const correctCount = results.filter(({ isCorrect }) => isCorrect).length;
+  const unsureCount = results.filter(({ isUnsure }) => isUnsure).length;
   const accuracy = correctCount / results.length;
   const maximumWordCount = Math.max(...results.map(({ wordCount }) => wordCount));
   console.log(
     `Correct: ${correctCount} of ${results.length} (${Math.round(accuracy * 100)}%, target ${MINIMUM_ACCURACY * 100}%)`,
   );
-  console.log(`Unsure, counted as wrong: ${results.filter(({ isUnsure }) => isUnsure).length}`);
+  console.log(`Unsure: ${unsureCount}, wrong: ${results.length - correctCount - unsureCount}`);
   console.log(`Longest answer: ${maximumWordCount} words (target: under ${WORD_LIMIT})`);
   process.exitCode = accuracy >= MINIMUM_ACCURACY && maximumWordCount < WORD_LIMIT ? 0 : 1;
 }

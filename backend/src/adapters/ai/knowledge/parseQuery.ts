@@ -7,7 +7,6 @@ const MAXIMUM_PHRASE_WORD_COUNT = 3;
 const SENTENCE_END = /[.?!\n]+/;
 /** Matches "10-10-10", whose digits stemming would discard. */
 const FERTILISER_GRADE = /\b\d{1,2}-\d{1,2}-\d{1,2}\b/g;
-/** In "no tomatoes" and "not a single cucumber", the crop's name means its fruit. */
 const ABSENCE_STEMS = new Set(stemWords('no zero any single'));
 const GARDEN_STEMS = new Set(VOCABULARY.gardenWords.flatMap(stemWords));
 
@@ -58,19 +57,19 @@ function readStems(text: string): string[] {
   return stemWords(text).map(correctSpelling);
 }
 
+/** "No tomatoes" asks about fruit, and "onions with carrots" about companions. */
+function inferTokenBeforeCrop(previousTokens: Token[], previousStem: string): Token {
+  if (ABSENCE_STEMS.has(previousStem) && previousTokens.some(({ term }) => term === 'not'))
+    return { term: 'fruit' };
+  if (previousStem === 'with' && previousTokens.some(({ cropId }) => cropId)) return { term: 'companion' };
+  return {};
+}
+
 function readTokens(stems: string[]): Token[] {
   const tokens: Token[] = [];
   for (let index = 0; index < stems.length;) {
     const { token, wordCount } = readToken(stems.slice(index, index + MAXIMUM_PHRASE_WORD_COUNT));
-    if (
-      token.cropId &&
-      ABSENCE_STEMS.has(stems[index - 1] ?? '') &&
-      tokens.some(({ term }) => term === 'not')
-    )
-      tokens.push({ term: 'fruit' });
-    // "Onions with carrots" asks about companions.
-    if (token.cropId && stems[index - 1] === 'with' && tokens.some(({ cropId }) => cropId))
-      tokens.push({ term: 'companion' });
+    if (token.cropId) tokens.push(inferTokenBeforeCrop(tokens, stems[index - 1] ?? ''));
     tokens.push(token);
     index += wordCount;
   }

@@ -24,6 +24,11 @@ export interface TopicMatch {
   score: number;
 }
 
+interface Candidate {
+  indexedTopic: IndexedTopic;
+  score: number;
+}
+
 function sumTermWeights(terms: string[]): number {
   return terms.reduce((sum, term) => sum + getTermWeight(term), 0);
 }
@@ -52,32 +57,35 @@ function listImpliedTerms({ terms, cropIds }: Query): string[] {
 
 /** Returns the share of the weight of `phrasing` that `terms` contain, from 0 to 1. Implied terms are optional. */
 function calculateCoverage(phrasing: string[], terms: string[], impliedTerms: string[]): number {
-  const sharedWeight = sumTermWeights(phrasing.filter((term) => terms.includes(term)));
-  if (sharedWeight === 0) return 0;
-  const missingTerms = phrasing.filter((term) => !terms.includes(term) && !impliedTerms.includes(term));
-  return sharedWeight / (sharedWeight + sumTermWeights(missingTerms));
+  let sharedWeight = 0;
+  let missingWeight = 0;
+  for (const term of phrasing) {
+    if (terms.includes(term)) sharedWeight += getTermWeight(term);
+    else if (!impliedTerms.includes(term)) missingWeight += getTermWeight(term);
+  }
+  return sharedWeight === 0 ? 0 : sharedWeight / (sharedWeight + missingWeight);
 }
 
 /** Returns the best topics by their single terms and their crops. */
-function findCandidates(
-  { terms, cropIds }: Query,
-  queryNorm: number,
-): { indexedTopic: IndexedTopic; score: number }[] {
+function findCandidates({ terms, cropIds }: Query, queryNorm: number): Candidate[] {
   const termScores = new Map<IndexedTopic, number>();
   for (const term of terms) {
     const weight = getTermWeight(term) / queryNorm;
     for (const { indexedTopic, strength } of getPostings(term))
       termScores.set(indexedTopic, (termScores.get(indexedTopic) ?? 0) + weight * strength);
   }
+
   const hasSymptom = terms.some((term) => SYMPTOM_TERMS.has(term));
-  return [...termScores]
-    .filter(([{ topic }]) => isArticle(topic) || !topic.requiresCrop || cropIds.length > 0)
-    .map(([indexedTopic, termScore]) => ({
-      indexedTopic,
-      score: termScore + getCropScore(indexedTopic.topic, cropIds, hasSymptom),
-    }))
-    .sort((first, second) => second.score - first.score)
-    .slice(0, CANDIDATE_COUNT);
+  const candidates: Candidate[] = [];
+  for (const [indexedTopic, termScore] of termScores) {
+    const { topic } = indexedTopic;
+    if (isArticle(topic) || !topic.requiresCrop || cropIds.length > 0)
+      candidates.push({ indexedTopic, score: termScore + getCropScore(topic, cropIds, hasSymptom) });
+  }
+  // A typed array sorts without a comparator, which is several times faster than sorting the candidates.
+  const minimumScore =
+    new Float64Array(candidates.map(({ score }) => score)).sort().at(-CANDIDATE_COUNT) ?? -Infinity;
+  return candidates.filter(({ score }) => score >= minimumScore);
 }
 
 /** Returns the matching topics, best first. Candidates are reranked by word order and by their closest phrasing. */
