@@ -1,5 +1,5 @@
+import { DAY_MS } from '@plotling/core/dates/durations';
 import { ApiError } from '../http/apiError';
-import { DAY_MS } from './clock';
 
 /** `value` is an instant or a date. The 24-hour tolerance covers every time zone and a fast phone clock. */
 export function assertNotFuture(fieldName: string, value: string, now: Date): void {

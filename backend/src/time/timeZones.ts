@@ -1,6 +1,6 @@
+import { HOUR_MS } from '@plotling/core/dates/durations';
 import type { LocalDate } from '@plotling/core/dates/localDate';
 import { getOrCreate } from '../getOrCreate';
-import { HOUR_MS } from './clock';
 
 const formatByTimeZone = new Map<string, Intl.DateTimeFormat>();
 

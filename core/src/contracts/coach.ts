@@ -3,15 +3,7 @@ import { forecastSchema } from './forecast';
 import { createTextSchema, idSchema, instantSchema } from './primitives';
 
 export const COACH_ROLES = ['user', 'coach'] as const;
-export const COACH_SOURCES = [
-  'photo',
-  'plants',
-  'careLog',
-  'forecast',
-  'climate',
-  'catalogue',
-  'articles',
-] as const;
+const COACH_SOURCES = ['photo', 'plants', 'careLog', 'forecast', 'climate', 'catalogue', 'articles'] as const;
 export const MAXIMUM_QUESTION_LENGTH = 500;
 
 export const coachQuestionSchema = z

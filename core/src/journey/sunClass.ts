@@ -1,6 +1,6 @@
 import type { SunClass } from '../contracts/beds';
 
-export const MINIMUM_HOURS_BY_SUN_CLASS = { full: 6, partial: 3, shade: 0 } as const;
+const MINIMUM_HOURS_BY_SUN_CLASS = { full: 6, partial: 3, shade: 0 } as const;
 
 export function classifySunHours(sunHours: number): SunClass {
   if (sunHours >= MINIMUM_HOURS_BY_SUN_CLASS.full) return 'full';

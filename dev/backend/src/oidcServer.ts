@@ -1,5 +1,6 @@
 import { generateKeyPairSync } from 'node:crypto';
-import { HOUR_MS, type Clock } from '@plotling/backend/time/clock';
+import { type Clock } from '@plotling/backend/time/clock';
+import { HOUR_MS } from '@plotling/core/dates/durations';
 import { OAuth2Server, type MutableToken } from 'oauth2-mock-server';
 
 const MAIL_DOMAIN = 'plotling.test';

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@plotling/core/dates/durations';
 import type { Database } from '../../database/connection';
 import { insertPushMessage } from '../../modules/pushes/pushRepository';
-import { DAY_MS, getOffsetInstant, type Clock } from '../../time/clock';
+import { getOffsetInstant, type Clock } from '../../time/clock';
 
 const DEFAULT_LIFETIME_MS = 7 * DAY_MS;
 

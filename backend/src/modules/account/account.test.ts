@@ -1,4 +1,5 @@
 import { readdir } from 'node:fs/promises';
+import { DAY_MS } from '@plotling/core/dates/durations';
 import { getTableName } from 'drizzle-orm';
 import { describe, expect, it, vi } from 'vitest';
 import { fillUserTables, USER_TABLES } from '../../../test/fillUserTables';
@@ -6,7 +7,6 @@ import { getSuccessBody, uploadPhoto } from '../../../test/gardenFixtures';
 import { createSpotPhoto } from '../../../test/spotPhotos';
 import { setUpTestApp } from '../../../test/testApp';
 import { enqueueJob } from '../../jobs/job';
-import { DAY_MS } from '../../time/clock';
 import { startSession } from '../auth/sessionService';
 import { deleteExpiredCredentials, enqueueUnfinishedErasures } from './accountService';
 

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@plotling/core/dates/durations';
 import type { Dependencies } from '../../dependencies';
 import { enqueueJob } from '../../jobs/job';
-import { DAY_MS, getOffsetInstant } from '../../time/clock';
+import { getOffsetInstant } from '../../time/clock';
 import type { UserRow } from '../users/userRepository';
 import { changeUser, runUserTransaction } from '../users/userTransaction';
 import {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { HOUR_MS } from '@plotling/core/dates/durations';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { createBed } from '../../../test/gardenFixtures';
 import { setUpTestApp } from '../../../test/testApp';
-import { HOUR_MS } from '../../time/clock';
 
 const AGENT_EMAIL = 'agent@example.com';
 

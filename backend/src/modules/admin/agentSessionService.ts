@@ -1,7 +1,7 @@
 import type { CodeVerification } from '@plotling/core/contracts/auth';
+import { HOUR_MS } from '@plotling/core/dates/durations';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { HOUR_MS } from '../../time/clock';
 import { signToken, verifyToken, type TokenType } from '../auth/signedToken';
 import { redeemSignInCode, sendSignInCode } from '../auth/signInCodeService';
 

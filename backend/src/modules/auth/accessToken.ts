@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@plotling/core/dates/durations';
 import type { Dependencies } from '../../dependencies';
-import { MINUTE_MS } from '../../time/clock';
 import { signToken, verifyToken, type TokenType } from './signedToken';
 
 const ACCESS_TOKEN: TokenType = { audience: 'plotling-app', lifetimeMs: 15 * MINUTE_MS };

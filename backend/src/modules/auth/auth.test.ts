@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@plotling/core/dates/durations';
 import { describe, expect, it, vi } from 'vitest';
 import { createEmail, setUpTestApp } from '../../../test/testApp';
-import { MINUTE_MS } from '../../time/clock';
 
 const testApp = setUpTestApp();
 

@@ -1,8 +1,9 @@
 import { createHash, createHmac, randomBytes } from 'node:crypto';
 import type { CodeVerification, TokenPair } from '@plotling/core/contracts/auth';
+import { DAY_MS } from '@plotling/core/dates/durations';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { DAY_MS, getOffsetInstant } from '../../time/clock';
+import { getOffsetInstant } from '../../time/clock';
 import { findOrCreateUser } from '../users/userCreationService';
 import { signAccessToken } from './accessToken';
 import { deleteSession, insertSession, rotateSessionToken } from './sessionRepository';

@@ -1,9 +1,10 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { SIGN_IN_CODE_LENGTH, type CodeVerification } from '@plotling/core/contracts/auth';
+import { MINUTE_MS } from '@plotling/core/dates/durations';
 import type { Mail } from '../../adapters/mail/mailer';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
-import { getOffsetInstant, MINUTE_MS } from '../../time/clock';
+import { getOffsetInstant } from '../../time/clock';
 import { consumeCode, countCodeAttempt, storeCode } from './signInCodeRepository';
 
 const CODE_LIFETIME_MINUTES = 10;

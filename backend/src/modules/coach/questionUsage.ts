@@ -1,8 +1,8 @@
 import type { CoachUsage } from '@plotling/core/contracts/coach';
+import { HOUR_MS } from '@plotling/core/dates/durations';
 import { addLocalDays } from '@plotling/core/dates/localDate';
 import { TIER_LIMITS } from '@plotling/core/tiers/tiers';
 import type { Dependencies } from '../../dependencies';
-import { HOUR_MS } from '../../time/clock';
 import { getZonedDate, getZonedInstant } from '../../time/timeZones';
 import { assertTierLimit } from '../tiers/tierGuards';
 import type { UserRow } from '../users/userRepository';

@@ -1,7 +1,7 @@
+import { HOUR_MS, MINUTE_MS } from '@plotling/core/dates/durations';
 import { expect, it } from 'vitest';
 import { buildForecast, setUpAlertTestApp } from '../../../test/alertTestApp';
 import { ForecastUnavailableError } from '../../adapters/forecast/forecastClient';
-import { HOUR_MS, MINUTE_MS } from '../../time/clock';
 
 const testApp = setUpAlertTestApp();
 const { fetchForecasts } = testApp;

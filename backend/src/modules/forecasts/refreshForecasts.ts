@@ -1,7 +1,8 @@
 import type { Coordinates } from '@plotling/core/contracts/climate';
+import { HOUR_MS, MINUTE_MS } from '@plotling/core/dates/durations';
 import { ForecastUnavailableError } from '../../adapters/forecast/forecastClient';
 import type { Dependencies } from '../../dependencies';
-import { getOffsetInstant, HOUR_MS, MINUTE_MS } from '../../time/clock';
+import { getOffsetInstant } from '../../time/clock';
 import { findDueCells, upsertFailures, upsertForecasts, type DueCell } from './forecastRepository';
 
 const CELLS_PER_REQUEST = 100;

@@ -1,6 +1,6 @@
 import type { Forecast } from '@plotling/core/contracts/forecast';
+import { HOUR_MS } from '@plotling/core/dates/durations';
 import type { LocalDate } from '@plotling/core/dates/localDate';
-import { HOUR_MS } from '../../time/clock';
 import { getZonedDate } from '../../time/timeZones';
 import type { UserRow } from '../users/userRepository';
 import type { ForecastRow } from './forecastRepository';

@@ -1,8 +1,8 @@
 import { NIGHT_START_HOUR, type Night } from '@plotling/core/alerts/frost';
 import type { Weather } from '@plotling/core/alerts/planAlertChanges';
+import { HOUR_MS } from '@plotling/core/dates/durations';
 import { addLocalDays, type LocalDate } from '@plotling/core/dates/localDate';
 import type { HourlyTemperatures } from '../../adapters/forecast/openMeteoResponse';
-import { HOUR_MS } from '../../time/clock';
 import { getZonedDate, getZonedHour, getZonedInstant } from '../../time/timeZones';
 import type { ForecastRow } from './forecastRepository';
 import { toForecastOnDate } from './toForecast';

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { DAY_MS } from '@plotling/core/dates/durations';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createBed, getSuccessBody, uploadPhoto } from '../../../test/gardenFixtures';
@@ -6,7 +7,6 @@ import { buildAnalysis } from '../../../test/photoFixtures';
 import { setUpTestApp } from '../../../test/testApp';
 import { deleteUnreferencedMedia } from './mediaJobs';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const aiProvider = {
   analysePlantPhoto: async () => buildAnalysis(),
   assessSunlight: async () => ({ photoLights: [] }),

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@plotling/core/dates/durations';
 import type { Dependencies } from '../../dependencies';
 import type { Job } from '../../jobs/job';
-import { DAY_MS, getOffsetInstant } from '../../time/clock';
+import { getOffsetInstant } from '../../time/clock';
 import { runUserTransaction } from '../users/userTransaction';
 import { deleteUnreferencedRows, findUnreferencedFileOwners } from './mediaRepository';
 

@@ -1,7 +1,7 @@
 import type { SocialProviderId } from '@plotling/core/contracts/socialSignIn';
+import { MINUTE_MS } from '@plotling/core/dates/durations';
 import { importPKCS8, SignJWT } from 'jose';
 import type { Config } from '../../config';
-import { MINUTE_MS } from '../../time/clock';
 
 const APPLE_SECRET_LIFETIME_MS = 5 * MINUTE_MS;
 const APPLE_MAIL_DOMAIN = /@(icloud\.com|me\.com|mac\.com|privaterelay\.appleid\.com)$/;

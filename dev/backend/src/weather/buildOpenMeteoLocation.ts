@@ -1,6 +1,6 @@
-import { HOUR_MS } from '@plotling/backend/time/clock';
 import { getZonedDate, getZonedHour, getZonedInstant } from '@plotling/backend/time/timeZones';
 import type { ForecastDay } from '@plotling/core/contracts/forecast';
+import { HOUR_MS } from '@plotling/core/dates/durations';
 import { addLocalDays, type LocalDate } from '@plotling/core/dates/localDate';
 import { interpolateTemperature } from './hourlyTemperatures';
 

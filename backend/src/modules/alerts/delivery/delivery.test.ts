@@ -1,12 +1,12 @@
 import { fork } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { HOUR_MS } from '@plotling/core/dates/durations';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { setUpAlertTestApp } from '../../../../test/alertTestApp';
 import { logCare } from '../../../../test/gardenFixtures';
 import { TEST_ENVIRONMENT } from '../../../../test/temporaryDependencies';
 import { enqueueJob } from '../../../jobs/job';
-import { HOUR_MS } from '../../../time/clock';
 import { refreshForecasts } from '../../forecasts/refreshForecasts';
 
 const testApp = setUpAlertTestApp();
