@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/apiError';
 import type { HttpServer } from '../../http/httpServer';
-import { SIGN_IN_ROUTE_CONFIG } from '../auth/authRoutes';
+import { SIGN_IN_ROUTE_CONFIG } from '../../http/rateLimits';
 import { sendAgentCode, signInAgent, verifyAgentSession } from './agentSessionService';
 import { renderPage } from './pages';
 

@@ -6,11 +6,9 @@ import {
 } from '@plotling/core/contracts/auth';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/httpServer';
+import { SIGN_IN_ROUTE_CONFIG } from '../../http/rateLimits';
 import { endSession, refreshSession, signInWithCode } from './sessionService';
 import { sendSignInCode } from './signInCodeService';
-
-/** The limit per IP address, route and process. The limit per email address is in the database. */
-export const SIGN_IN_ROUTE_CONFIG = { rateLimit: { max: 120, timeWindow: '1 minute' } };
 
 export function registerAuthRoutes(app: HttpServer, dependencies: Dependencies): void {
   app.post(

@@ -1,8 +1,8 @@
 import type { Instant } from '@plotling/core/dates/localDate';
-import { and, eq, lt, notExists, sql, type SQL } from 'drizzle-orm';
+import { and, eq, isNull, lt, notExists, sql, type SQL } from 'drizzle-orm';
 import type { MediaFile } from '../../adapters/media/mediaStore';
 import type { Database } from '../../database/connection';
-import { coachMessages, mediaFiles, plantPhotos, spotAssessments } from '../../database/schema';
+import { coachMessages, mediaFiles, plantPhotos, spotAssessments, users } from '../../database/schema';
 
 export async function findMediaFile(
   database: Database,
@@ -39,6 +39,7 @@ function getUnreferencedCondition(database: Database, createdBefore: Instant): S
   );
 }
 
+/** Omits deleted accounts, whose files the erasure job removes. */
 export function findUnreferencedFileOwners(
   database: Database,
   createdBefore: Instant,
@@ -46,7 +47,8 @@ export function findUnreferencedFileOwners(
   return database
     .selectDistinct({ id: mediaFiles.userId })
     .from(mediaFiles)
-    .where(getUnreferencedCondition(database, createdBefore));
+    .innerJoin(users, eq(users.id, mediaFiles.userId))
+    .where(and(isNull(users.deletedAt), getUnreferencedCondition(database, createdBefore)));
 }
 
 export function deleteUnreferencedRows(

@@ -4,6 +4,7 @@ import { idSchema } from '@plotling/core/contracts/primitives';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/httpServer';
+import { PHOTO_ROUTE_CONFIG } from '../../http/rateLimits';
 import { readPhoto, storePhoto } from './mediaService';
 import { parseMultipartBody } from './parseMultipartBody';
 
@@ -21,6 +22,7 @@ export function registerMediaRoutes(app: HttpServer, dependencies: Dependencies)
     uploadScope.post(
       '/media',
       {
+        config: PHOTO_ROUTE_CONFIG,
         preValidation: parseMultipartBody,
         schema: { consumes: ['multipart/form-data'], body: uploadSchema, response: { 200: mediaKeySchema } },
       },

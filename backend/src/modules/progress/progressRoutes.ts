@@ -6,12 +6,11 @@ import { seasonFiguresSchema } from '@plotling/core/contracts/seasonFigures';
 import { seasonSchema } from '@plotling/core/contracts/seasons';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/httpServer';
+import { SUMMARY_ROUTE_CONFIG } from '../../http/rateLimits';
 import { listBadges } from './badges/badgeService';
 import { acknowledgeCelebration } from './celebrations/celebrationService';
 import { getSeasonFigures, writeSeasonSummary } from './figures/seasonFiguresService';
 import { listMissions } from './missions/missionService';
-
-const SUMMARY_ROUTE_CONFIG = { rateLimit: { max: 30, timeWindow: '1 minute' } };
 
 export function registerProgressRoutes(app: HttpServer, dependencies: Dependencies): void {
   app.get('/badges', { schema: { response: { 200: badgeSchema.array() } } }, (request) =>

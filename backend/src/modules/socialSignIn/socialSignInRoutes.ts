@@ -9,7 +9,7 @@ import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import type { Dependencies } from '../../dependencies';
 import type { HttpServer } from '../../http/httpServer';
-import { SIGN_IN_ROUTE_CONFIG } from '../auth/authRoutes';
+import { SIGN_IN_ROUTE_CONFIG } from '../../http/rateLimits';
 import { listConfiguredProviders } from './socialProviders';
 import { getAuthorizationSettings, signInWithProvider } from './socialSignInService';
 
