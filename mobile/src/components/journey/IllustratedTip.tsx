@@ -1,3 +1,4 @@
+import { preventQuantityBreaks } from '@plotling/core/text/preventQuantityBreaks';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../theme/spacing';
@@ -22,7 +23,7 @@ export function IllustratedTip({ illustration, title, text }: IllustratedTipProp
       <Column fill>
         <Text variant="bodyStrong">{title}</Text>
         <Text variant="label" color="textMuted">
-          {text}
+          {preventQuantityBreaks(text)}
         </Text>
       </Column>
     </Row>

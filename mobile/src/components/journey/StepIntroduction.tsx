@@ -1,3 +1,4 @@
+import { preventQuantityBreaks } from '@plotling/core/text/preventQuantityBreaks';
 import type { ReactElement } from 'react';
 import { SpotIllustration, type SpotName } from '../illustrations/SpotIllustration';
 import { Row } from '../ui/Row';
@@ -21,7 +22,7 @@ export function StepIntroduction({ title, illustration, lesson }: StepIntroducti
       <Row gap="md">
         <SpotIllustration name={illustration} width={illustrationWidth} />
         <Text variant="label" color="textMuted" fill>
-          {lesson}
+          {preventQuantityBreaks(lesson)}
         </Text>
       </Row>
     </>

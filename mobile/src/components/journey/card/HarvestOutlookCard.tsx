@@ -1,11 +1,12 @@
 import { getCrop } from '@plotling/core/catalogue/crops';
+import { formatDate } from '@plotling/core/dates/formatDate';
 import { addLocalDays } from '@plotling/core/dates/localDate';
 import { getHarvestOutlook } from '@plotling/core/journey/harvestOutlook';
+import { preventQuantityBreaks } from '@plotling/core/text/preventQuantityBreaks';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClimate, useSnapshot } from '../../../api/snapshot';
 import { useToday } from '../../../hooks/useToday';
-import { formatNonBreakingDate } from '../../crops/describeWindow';
 import { useHasHarvested } from '../useHasHarvested';
 import { ResumeCard } from './ResumeCard';
 
@@ -32,7 +33,7 @@ export function HarvestOutlookCard(): ReactElement {
     crop: pluralName,
     capitalisedCrop: pluralName.charAt(0).toUpperCase() + pluralName.slice(1),
     count: remainingDays,
-    date: formatNonBreakingDate(addLocalDays(today, remainingDays)),
+    date: formatDate(addLocalDays(today, remainingDays)),
   });
-  return <ResumeCard stepName="harvest" headline={headline} cropId={cropId} />;
+  return <ResumeCard stepName="harvest" headline={preventQuantityBreaks(headline)} cropId={cropId} />;
 }
