@@ -1,5 +1,5 @@
 import { buildBed, buildPlant, buildSnapshot, buildUser } from '@plotling/core/test/builders';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { api, renderScreen } from '../../../test/renderScreen';
 import { WeeklyPhotoTasks } from '../../components/photos/WeeklyPhotoTasks';
 import { WeeklyPhotoScreen } from './WeeklyPhotoScreen';
@@ -18,7 +18,7 @@ async function takePhotoWithResponse(status, body) {
     snapshot: buildGarden([PLANT]),
     params: { plantId: PLANT.id },
   });
-  fireEvent.press(screen.getByText('Take a photo'));
+  await act(async () => fireEvent.press(screen.getByText('Take a photo')));
   return result;
 }
 
