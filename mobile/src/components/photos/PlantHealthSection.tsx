@@ -4,9 +4,14 @@ import { useHasFeature } from '../../api/snapshot';
 import { HealthTeaser } from './HealthTeaser';
 import { PlantPhotos } from './history/PlantPhotos';
 
-/** Plant detail's health chart and photo timeline, or their teaser. */
-export function PlantHealthSection({ plant }: { plant: Plant }): ReactElement | null {
+/** Plant detail's health chart and photo timeline, or their teaser. Photos from before a downgrade stay visible. */
+export function PlantHealthSection({ plant }: { plant: Plant }): ReactElement {
   const hasMonitoring = useHasFeature('growthMonitoring');
   if (hasMonitoring) return <PlantPhotos plant={plant} />;
-  return plant.status === 'growing' || plant.lastPhotoOn !== null ? <HealthTeaser /> : null;
+  return (
+    <>
+      {plant.lastPhotoOn !== null && <PlantPhotos plant={plant} />}
+      {plant.status === 'growing' && <HealthTeaser />}
+    </>
+  );
 }

@@ -1,6 +1,7 @@
 import { buildBed, buildPlant, buildSnapshot, buildUser } from '@plotling/core/test/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { api, renderScreen } from '../../../test/renderScreen';
+import { PlantHealthSection } from '../../components/photos/PlantHealthSection';
 import { WeeklyPhotoTasks } from '../../components/photos/WeeklyPhotoTasks';
 import { WeeklyPhotoScreen } from './WeeklyPhotoScreen';
 
@@ -42,6 +43,23 @@ describe('WeeklyPhotoScreen', () => {
     await screen.findByText('Show us the leaves');
     expect(services.photos.deletePhoto).toHaveBeenCalledTimes(1);
   });
+});
+
+it('shows earlier photos after a downgrade to Free', async () => {
+  const plant = { ...PLANT, lastPhotoOn: '2027-05-04' };
+  const photo = {
+    id: 'photo',
+    key: 'media-key',
+    localDate: '2027-05-04',
+    score: 82,
+    findings: [],
+    anomaly: false,
+  };
+  api.onGet(`/plants/${plant.id}/photos`).reply(200, [photo]);
+
+  await renderScreen(<PlantHealthSection plant={plant} />, { snapshot: buildGarden([plant], 'free') });
+
+  expect(await screen.findByRole('button', { name: '4 May, score 82' })).toBeOnTheScreen();
 });
 
 describe('WeeklyPhotoTasks', () => {
