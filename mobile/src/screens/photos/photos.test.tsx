@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { buildBed, buildPlant, buildSnapshot, buildUser } from '@plotling/core/test/builders';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { api, renderScreen } from '../../../test/renderScreen';
@@ -7,8 +8,9 @@ import { WeeklyPhotoScreen } from './WeeklyPhotoScreen';
 
 const PLANT = buildPlant({ cropId: 'tomato', status: 'growing', plantedOn: '2027-04-10' });
 
+/** Each garden has its own account, so a throttled cache save from an earlier test cannot reach it. */
 function buildGarden(plants, tier = 'grower') {
-  return buildSnapshot({ user: buildUser({ tier }), beds: [buildBed({ plants })] });
+  return buildSnapshot({ user: buildUser({ id: randomUUID(), tier }), beds: [buildBed({ plants })] });
 }
 
 async function takePhotoWithResponse(status, body) {
