@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { getPest } from '@plotling/core/catalogue/pests';
 import { describe, expect, it } from 'vitest';
 import { setUpAlertTestApp } from '../../../test/alertTestApp';
 import { createBed, logCare, logHarvest } from '../../../test/gardenFixtures';
@@ -248,4 +249,18 @@ describe('the routes', () => {
 
     expect(page.body).toEqual(remainingAlerts);
   });
+});
+
+it('warns only the American user of an American pest when one run covers two continents', async () => {
+  const users = [
+    await testApp.createGardener({ cropIds: ['zucchini'] }),
+    await testApp.createGardener({ cropIds: ['zucchini'], timeZone: 'Europe/Helsinki' }),
+  ];
+  testApp.setClock('2027-07-10T12:00:00Z');
+
+  await testApp.runAlerts();
+
+  const alertsByUser = await Promise.all(users.map((user) => user.getAlerts('pest')));
+  const hasAmericanPest = (alerts) => alerts.some(({ targetId }) => getPest(targetId).isAmerican);
+  expect(alertsByUser.map(hasAmericanPest)).toEqual([true, false]);
 });

@@ -1,6 +1,6 @@
 import { CROPS } from '@plotling/core/catalogue/crops';
 import { addLocalDays } from '@plotling/core/dates/localDate';
-import { BED_ID, buildBed, buildPlant } from '@plotling/core/test/builders';
+import { BED_ID, buildBed, buildCareTask, buildPlant } from '@plotling/core/test/builders';
 import { describe, expect, it } from 'vitest';
 import { buildCoachRequest } from '../../../../test/coachFixtures';
 import { createSpotPhoto } from '../../../../test/spotPhotos';
@@ -45,6 +45,12 @@ describe('computed answers', () => {
     );
 
     expect(verdict).toBe('No need today. Water next on Thursday.');
+  });
+
+  it('advises no watering while the routine is paused for winter', async () => {
+    const context = { ...buildGarden({ cropId: 'kale' }), careTasks: [buildCareTask()], today: '2027-12-15' };
+
+    expect((await getAnswer('Should I water today?', context)).verdict).toBe('No need to water in winter.');
   });
 
   it('counts rain as a watering', async () => {

@@ -39,7 +39,7 @@ function readPixel(data: Buffer, column: number, row: number): Pixel {
   };
 }
 
-function isSkyColour({ blue, warmth }: Pixel): boolean {
+function isSkyColor({ blue, warmth }: Pixel): boolean {
   return blue >= MINIMUM_SKY_BLUE && warmth <= MAXIMUM_SKY_WARMTH;
 }
 
@@ -48,7 +48,7 @@ function readGroundPixels(data: Buffer): Pixel[] {
   const pixels: Pixel[] = [];
   for (let column = 0; column < SAMPLE_SIDE_PIXELS; column++) {
     let row = 0;
-    while (row < MAXIMUM_SKY_ROW_COUNT && isSkyColour(readPixel(data, column, row))) row++;
+    while (row < MAXIMUM_SKY_ROW_COUNT && isSkyColor(readPixel(data, column, row))) row++;
     for (; row < SAMPLE_SIDE_PIXELS; row++) pixels.push(readPixel(data, column, row));
   }
   return pixels;

@@ -124,7 +124,7 @@ function suggestChanges(figures: SeasonFigures): string[] {
     );
   return sentences.length > 0
     ? sentences
-    : ['Keep your routine, and move each crop to a new cell so the soil can recover.'];
+    : ['Keep your routine, and move each crop to a new square so the soil can recover.'];
 }
 
 /** Returns paragraphs separated by a blank line. In a paragraph of two lines, the first is its heading. */

@@ -39,7 +39,7 @@ export class RunCache {
 
   getPestSeasons(gardener: Gardener): PestSeason[] {
     const today = this.getToday(gardener);
-    const key = `${gardener.zone} ${getHemisphere(gardener.lat)} ${today}`;
+    const key = `${gardener.zone} ${getHemisphere(gardener.lat)} ${gardener.timeZone} ${today}`;
     return getOrCreate(this.pestSeasons, key, () => findPestSeasons(gardener, today));
   }
 

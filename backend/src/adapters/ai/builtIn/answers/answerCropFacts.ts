@@ -29,7 +29,7 @@ function describeSpacing(crop: Crop, units: UnitSystem): Description {
   return {
     verdict: `Space ${crop.pluralName} ${formatProseLength(crop.spacingCm, units)} apart, and sow ${depth}.`,
     text: joinParagraphs([
-      `Each cell of your bed holds ${crop.plantsPerCell}. Plants grow about ${formatProseLength(crop.heightCm, units)} tall.`,
+      `Each square of your bed holds ${crop.plantsPerCell}. Plants grow about ${formatProseLength(crop.heightCm, units)} tall.`,
       crop.guidance.planting,
     ]),
   };

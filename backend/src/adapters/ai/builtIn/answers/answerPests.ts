@@ -1,4 +1,4 @@
-import { getPestActiveMonths, PESTS } from '@plotling/core/catalogue/pests';
+import { getPestActiveMonths, occursInRegion, PESTS } from '@plotling/core/catalogue/pests';
 import type { CoachAnswer } from '@plotling/core/contracts/coach';
 import { getMonth } from '@plotling/core/dates/localDate';
 import { formatList } from '@plotling/core/text/formatList';
@@ -12,11 +12,12 @@ const INSPECTION = 'Look under the leaves, and again by torchlight for slugs and
 export function answerPests(cropIds: string[], context: GardenContext): CoachAnswer {
   const { climate, recentCareLogs, today } = context;
   const hostCropIds = cropIds.length > 0 ? cropIds : getGardenCropIds(context);
-  const pests = PESTS.map((pest) => ({
-    ...pest,
-    hostCount: hostCropIds.filter((cropId) => pest.hostCropIds.includes(cropId)).length,
-    isActive: getPestActiveMonths(pest, climate).includes(getMonth(today)),
-  }))
+  const pests = PESTS.filter((pest) => occursInRegion(pest, climate))
+    .map((pest) => ({
+      ...pest,
+      hostCount: hostCropIds.filter((cropId) => pest.hostCropIds.includes(cropId)).length,
+      isActive: getPestActiveMonths(pest, climate).includes(getMonth(today)),
+    }))
     .filter(({ hostCount }) => hostCount > 0)
     .sort(
       (first, second) =>

@@ -1,10 +1,10 @@
 import { getCrop } from '@plotling/core/catalogue/crops';
+import { DAYS_PER_WEEK } from '@plotling/core/dates/durations';
 import { formatDate, formatWeekday } from '@plotling/core/dates/formatDate';
 import { countDaysBetween, type DateRange, type LocalDate } from '@plotling/core/dates/localDate';
 import { formatList } from '@plotling/core/text/formatList';
 
 const MAXIMUM_NAMED_CROP_COUNT = 5;
-const DAYS_PER_WEEK = 7;
 
 /** An answer describes at most this many beds, crops or pests, which keeps it short in a large garden. */
 export const MAXIMUM_DETAIL_COUNT = 3;

@@ -2,6 +2,7 @@ import { scheduleBedTasks } from '@plotling/core/care/careSchedule';
 import { proposeRoutine } from '@plotling/core/care/proposeRoutine';
 import { getWateringSchedule } from '@plotling/core/care/wateringSchedule';
 import { WEEKLY_WATER_DEPTH_MM } from '@plotling/core/care/waterVolume';
+import { applyWinterPause } from '@plotling/core/care/winter';
 import { getCrop } from '@plotling/core/catalogue/crops';
 import { getHemisphere } from '@plotling/core/climate/climate';
 import type { Bed } from '@plotling/core/contracts/beds';
@@ -18,6 +19,12 @@ const ADVICE_BY_WATER_NEED = {
   high: 'keep the soil evenly moist',
   medium: 'let just the surface dry between waterings',
   low: 'let the soil dry well between waterings',
+};
+
+const WINTER_ANSWER: CoachAnswer = {
+  verdict: 'No need to water in winter.',
+  text: 'Plants barely grow in the cold, so your routine is paused until spring. Water only if the soil is dry and not frozen.',
+  sources: ['climate'],
 };
 
 interface BedSchedule {
@@ -77,9 +84,16 @@ function answerWithoutPlants(cropIds: string[], { units }: GardenContext): Coach
   };
 }
 
+function isRoutinePaused(bedIds: Set<string>, { beds, careTasks, climate, today }: GardenContext): boolean {
+  const tasks = careTasks.filter(({ bedId, type }) => bedIds.has(bedId) && type === 'water');
+  return tasks.length > 0 && applyWinterPause(tasks, beds, climate, today).length === 0;
+}
+
 export function answerWatering(cropIds: string[], context: GardenContext): CoachAnswer {
   const { beds, forecast, today } = context;
   const bedIds = new Set(findActivePlants(cropIds, context).map(({ bedId }) => bedId));
+  if (isRoutinePaused(bedIds, context)) return WINTER_ANSWER;
+
   const schedules = beds
     .filter(({ id }) => bedIds.has(id))
     .map((bed) => scheduleBed(bed, context))
