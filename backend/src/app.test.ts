@@ -28,3 +28,9 @@ it('offers no sign-in provider that is not configured', async () => {
   expect((await testApp.guest.get('/auth/providers')).body).toEqual([]);
   expect((await testApp.guest.get('/auth/providers/google')).status).toBe(404);
 });
+
+it('forbids HTTP caches to store account data', async () => {
+  const user = await testApp.createUser();
+
+  expect((await user.get('/today')).headers['cache-control']).toBe('no-store');
+});

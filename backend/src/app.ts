@@ -39,6 +39,10 @@ export function createApp(dependencies: Dependencies): HttpServer {
   app.setSerializerCompiler(compileSerializer);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(handleUnknownRoute);
+  // Otherwise a phone's HTTP cache keeps account data after sign-out. A route can set another value.
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
   app.register(helmet, { contentSecurityPolicy: CONTENT_SECURITY_POLICY });
   app.register(rateLimit, { global: false });
   registerOpenApi(app, dependencies.config);
