@@ -86,8 +86,17 @@ export async function persistQueryCache(
   queryClient: QueryClient,
   storage: KeyValueStorage,
 ): Promise<() => void> {
-  const options = createPersistOptions(queryClient, storage);
+  let isStopped = false;
+  const options = createPersistOptions(queryClient, {
+    ...storage,
+    // A throttled save can run after the stop, when a newer cache owns the key.
+    setItem: (key, value) => (isStopped ? Promise.resolve() : storage.setItem(key, value)),
+  });
   // The library deletes an unreadable cache and then rejects. The app continues with an empty one.
   await persistQueryClientRestore(options).catch(() => undefined);
-  return persistQueryClientSubscribe(options);
+  const unsubscribe = persistQueryClientSubscribe(options);
+  return () => {
+    isStopped = true;
+    unsubscribe();
+  };
 }
