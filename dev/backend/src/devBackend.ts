@@ -79,6 +79,10 @@ export async function startDevBackend({
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
     maxAge: 600,
   });
+  // Authentication fails before the CORS hook runs, and a browser hides a 401 that lacks this header.
+  app.addHook('onError', async (_request, reply) => {
+    reply.header('access-control-allow-origin', '*');
+  });
   // This header would detach the sign-in popup from the preview that opened it.
   app.addHook('onRequest', async (_request, reply) => reply.raw.removeHeader('cross-origin-opener-policy'));
   registerDevRoutes(app, dependencies, { clock, smtpSink });
