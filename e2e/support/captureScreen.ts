@@ -29,9 +29,11 @@ async function emulatePhone(page, { width, height, insets }, colorScheme) {
   await page.setViewportSize({ width, height });
   await page.waitForTimeout(LAYOUT_DELAY_MS);
   await page.waitForFunction(() =>
-    [...document.images].every(
-      (image) => image.complete || !image.checkVisibility() || image.loading === 'lazy',
-    ),
+    [...document.images].every((image) => {
+      const { left, right, top, bottom } = image.getBoundingClientRect();
+      const isInViewport = right > 0 && left < innerWidth && bottom > 0 && top < innerHeight;
+      return image.complete || !isInViewport || !image.checkVisibility();
+    }),
   );
 }
 

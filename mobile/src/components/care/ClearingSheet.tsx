@@ -58,6 +58,7 @@ export function ClearingSheet({ plants, onClose }: ClearingSheetProps): ReactEle
         <Button
           label={count > 0 ? t('clearing.save', { count }) : t('clearing.keepAll')}
           variant={count > 0 ? 'filled' : 'outlined'}
+          tone={count > 0 ? 'danger' : 'primary'}
           onPress={saveAnswer}
         />
       }

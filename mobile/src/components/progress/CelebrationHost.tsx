@@ -5,6 +5,7 @@ import { useQueueWrite } from '../../hooks/useQueueWrite';
 import { useRequiredContext } from '../../hooks/useRequiredContext';
 import { useServices } from '../../hooks/useRuntime';
 import { SheetStackContext } from '../../hooks/useSheetPresentation';
+import { useCurrentRouteName } from '../../navigation/useCurrentRouteName';
 import { CelebrationBanner } from './celebrations/CelebrationBanner';
 import {
   describeCelebrations,
@@ -21,13 +22,15 @@ export function CelebrationHost(): ReactElement | null {
   const queueWrite = useQueueWrite();
   const celebrations = useSnapshot((snapshot) => snapshot.celebrations);
   const [{ presentedId }] = useRequiredContext(SheetStackContext, 'SheetStackProvider');
+  // A banner would cover the step's title and lesson, so it waits until the user leaves the step.
+  const isInJourneyStep = useCurrentRouteName() === 'JourneyStep';
   const [visibleGroup, setVisibleGroup] = useState<CelebrationGroup>();
   // Without `shownIds`, a banner would repeat for as long as its acknowledgement cannot be stored.
   const [shownIds, setShownIds] = useState<string[]>([]);
 
   const nextGroup = findNextGroup(celebrations.filter(({ id }) => !shownIds.includes(id)));
   const isCoveredBySheet = presentedId !== null;
-  if (nextGroup && !visibleGroup && !isCoveredBySheet) {
+  if (nextGroup && !visibleGroup && !isCoveredBySheet && !isInJourneyStep) {
     setVisibleGroup(nextGroup);
     setShownIds([...shownIds, ...nextGroup.map(({ id }) => id)]);
   }

@@ -50,6 +50,7 @@ export const planner = {
     title: 'Find a crop',
     cellTitle: 'Plant this square',
     search: 'Search crops',
+    plantSoon: 'Plant in the next 3 weeks',
     plantNow: 'Plant now',
     plantFrom: 'Plant from {{date}}',
     unsuitedClimate: 'Hard to grow in your climate',
@@ -74,7 +75,7 @@ export const planner = {
   },
   status: {
     emptyTitle: 'Drag crops into the squares',
-    emptyMessage: 'New to this? Start with {{size}} of topsoil and compost.',
+    emptyMessage: 'New to this? A {{size}} bed is plenty.',
     tips: 'Tips',
     soundTitle: 'Everything gets along',
     soundMessage: 'Hold a plant to move it. Tap it for more.',
@@ -98,8 +99,11 @@ export const planner = {
     arrange: 'Arrange for me',
     fixIt: 'Fix it',
     conflict: {
-      evidence: { title: '{{crop}} too close to {{otherCrop}}', note: 'Leave a square between them.' },
-      tradition: { title: '{{crop}} may clash with {{otherCrop}}', note: 'This is tradition, not proven.' },
+      evidence: { title: 'Keep {{crop}} away from {{otherCrop}}', note: 'Leave a square between them.' },
+      tradition: {
+        title: 'Your {{crop}} may clash with {{otherCrop}}',
+        note: 'This is tradition, not proven.',
+      },
     },
     sun: { title: 'Too little sun for {{crop}}', message: 'Expect a small harvest, or pick a leafy crop.' },
     crowding: {

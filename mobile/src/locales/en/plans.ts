@@ -61,7 +61,7 @@ export const plans = {
     frostAlerts: 'Frost alerts',
     pestAlerts: 'Pest warnings',
     fertiliserAlerts: 'Fertiliser reminders',
-    anomalyAlerts: 'Growth alerts',
+    anomalyAlerts: 'Plant health alerts',
     seasonSummary: 'Season summaries',
     export: 'Data export',
     prioritySupport: 'Priority support',

@@ -27,10 +27,10 @@ export const settings = {
       harvest: { title: 'Harvest', description: 'When a crop is ready' },
       pest: { title: 'Pests', description: 'As their season starts' },
       fertiliser: { title: 'Fertiliser', description: 'When a feed is due' },
-      anomaly: { title: 'Growth', description: 'If a photo shows trouble' },
+      anomaly: { title: 'Plant health', description: 'If a photo shows trouble' },
     },
   },
-  help: { title: 'Help and data', support: 'Support', supportDescription: 'Ask us anything about Plotling' },
+  help: { title: 'Help and data', support: 'Support', supportDescription: 'Priority help for Cultivators' },
   privacy: {
     title: 'Privacy',
     description: 'What we keep, and why',

@@ -46,9 +46,11 @@ export function RecommendationRow({
           <Column fill gap="xs">
             <Column>
               <Text variant="bodyStrong">{crop.name}</Text>
-              {indoorWindow && indoorWindow.startDate <= today && (
-                <SowKindLabel kind={indoorWindow.kind} text={describeWindow(indoorWindow, today)} />
-              )}
+              {indoorWindow &&
+                indoorWindow.startDate <= today &&
+                indoorWindow.endDate < outdoorWindow.startDate && (
+                  <SowKindLabel kind={indoorWindow.kind} text={describeWindow(indoorWindow, today)} />
+                )}
               <SowKindLabel kind={outdoorWindow.kind} text={timing} />
               <Text variant="caption" color="textMuted">
                 {facts}

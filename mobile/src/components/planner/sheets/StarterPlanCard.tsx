@@ -36,7 +36,7 @@ export function StarterPlanCard({ theme, starterPlan, onPress }: StarterPlanCard
     crops: formatList(cropIds.map((cropId) => getCrop(cropId).pluralName)),
   });
   const timing =
-    startDate === useToday() ? t('picker.plantNow') : t('picker.plantFrom', { date: formatDate(startDate) });
+    startDate === useToday() ? t('picker.plantSoon') : t('picker.plantFrom', { date: formatDate(startDate) });
 
   return (
     <Touchable accessibilityLabel={`${title}. ${contents} ${timing}`} onPress={() => onPress()}>

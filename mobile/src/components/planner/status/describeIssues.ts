@@ -49,7 +49,7 @@ function describeConflicts(
   { growingPlantIds }: IssueContext,
 ): PlanIssue {
   const { reason, basis } = conflicts[0].pairing;
-  const crop = getCrop(conflicts[0].otherPlant.cropId).name;
+  const crop = getCrop(conflicts[0].otherPlant.cropId).pluralName;
   const otherCrop = getCrop(conflicts[0].plant.cropId).pluralName;
   return {
     key,
