@@ -36,7 +36,7 @@ export function useAlertHistoryQuery(): UseInfiniteQueryResult<Alert[]> {
 export function useAlertQuery(alertId: string, { isEnabled }: { isEnabled: boolean }): UseQueryResult<Alert> {
   const { apiClient } = useRuntime();
   const queryClient = useQueryClient();
-  return useQuery({
+  return useQuery<Alert>({
     queryKey: ['alerts', alertId],
     queryFn: async ({ signal }) => (await apiClient.get<Alert>(`/alerts/${alertId}`, { signal })).data,
     placeholderData: () =>
