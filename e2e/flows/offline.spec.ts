@@ -1,3 +1,4 @@
+import { acknowledgeCelebrations } from '@plotling/backend/test/progressFixtures';
 import { getButton, openTab } from '../support/actions';
 import { expect, test } from '../support/fixtures';
 import { createWateredBed, openBed, setWeather } from '../support/gardenScenarios';
@@ -8,6 +9,8 @@ let user;
 test.beforeEach(async ({ backend }) => {
   user = await backend.createUser();
   await createWateredBed(user);
+  // Otherwise the acknowledgement of a badge can join the pending writes.
+  await acknowledgeCelebrations(user);
   await setWeather(backend);
 });
 

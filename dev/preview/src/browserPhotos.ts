@@ -30,6 +30,14 @@ async function encodeJpegDataUrl(file: File): Promise<string> {
   return canvas.toDataURL('image/jpeg', PHOTO_JPEG_QUALITY);
 }
 
+/** A reload would abort `fetch(dataUrl)`, and the queue would treat that as a permanent failure. */
+function decodeDataUrl(dataUrl: string): Blob {
+  const binaryText = atob(dataUrl.slice(dataUrl.indexOf(',') + 1));
+  return new Blob([Uint8Array.from(binaryText, (character) => character.charCodeAt(0))], {
+    type: 'image/jpeg',
+  });
+}
+
 function getPhotoUri(photoId: string): string {
   return localStorage.getItem(STORAGE_PREFIX + photoId) ?? '';
 }
@@ -45,7 +53,7 @@ export const browserPhotos: PhotoService = {
     return { status: 'picked', photoId };
   },
   getPhotoUri,
-  getUploadPart: async (photoId) => (await fetch(getPhotoUri(photoId))).blob(),
+  getUploadPart: async (photoId) => decodeDataUrl(getPhotoUri(photoId)),
   deletePhoto: (photoId) => localStorage.removeItem(STORAGE_PREFIX + photoId),
   deleteAllPhotos() {
     for (const key of Object.keys(localStorage)) {
