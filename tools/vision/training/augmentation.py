@@ -1,42 +1,46 @@
-"""Random augmentation of a whole batch."""
+"""Random augmentation of training images."""
 
 import math
+import random
 
+import numpy
 import torch
-from torch.nn import functional
+from PIL import Image
+
+ROTATION_PROBABILITY = 0.25
+MAXIMUM_ROTATION_DEGREES = 25
+QUARTER_TURN_PROBABILITY = 0.3
+MEAN_LEVEL = 115
 
 
-def sample_uniform(count: int, minimum: float, maximum: float) -> torch.Tensor:
-    return torch.empty(count).uniform_(minimum, maximum)
+def crop_randomly(image: Image.Image, size: int, minimum_area: float) -> Image.Image:
+    """Returns a flipped, turned crop that covers at least `minimum_area` of the image's largest square."""
+    if random.random() < ROTATION_PROBABILITY:
+        angle = random.uniform(-MAXIMUM_ROTATION_DEGREES, MAXIMUM_ROTATION_DEGREES)
+        image = image.rotate(angle, Image.BILINEAR, fillcolor=(MEAN_LEVEL,) * 3)
+    side = min(image.size) * math.sqrt(random.uniform(minimum_area, 1))
+    distortion = math.exp(random.uniform(-0.14, 0.14))
+    width, height = min(int(side * distortion), image.width), min(int(side / distortion), image.height)
+    left, top = round((image.width - width) * random.triangular()), round((image.height - height) * random.triangular())
+    crop = image.resize((size, size), Image.BICUBIC, box=(left, top, left + width, top + height))
+    if random.random() < QUARTER_TURN_PROBABILITY:
+        return crop.transpose(random.choice(list(Image.Transpose)))
+    return crop.transpose(Image.FLIP_LEFT_RIGHT) if random.random() < 0.5 else crop
 
 
-def crop_randomly(images: torch.Tensor, aspect_ratios: torch.Tensor, size: int) -> torch.Tensor:
-    """Samples a flipped, rotated square of each stretched image and restores its aspect ratio."""
-    count = len(images)
-    side = sample_uniform(count, 0.3, 1).sqrt()
-    distortion = sample_uniform(count, -0.12, 0.12).exp()
-    width = (side * distortion / aspect_ratios.clamp(min=1)).clamp(max=1)
-    height = (side / distortion * aspect_ratios.clamp(max=1)).clamp(max=1)
-    quarter_turns = torch.randint(4, (count,)) * (torch.rand(count) < 0.4)
-    angle = sample_uniform(count, -0.35, 0.35) + quarter_turns * math.pi / 2
-    flip = torch.randint(2, (count,)) * 2 - 1
-    offset_x = (1 - width) * sample_uniform(count, -0.75, 0.75)
-    offset_y = (1 - height) * sample_uniform(count, -0.75, 0.75)
-    transforms = torch.stack(
-        [width * angle.cos() * flip, -width * angle.sin(), offset_x, height * angle.sin() * flip, height * angle.cos(), offset_y],
-        dim=1,
-    ).view(count, 2, 3)
-    grid = functional.affine_grid(transforms, [count, 3, size, size], align_corners=False)
-    return functional.grid_sample(images.float(), grid, padding_mode="reflection", align_corners=False).div_(255)
+def jitter_colours(image: Image.Image, maximum_tint: float) -> Image.Image:
+    """Changes saturation, contrast, brightness and the gain of each channel with one colour matrix."""
+    saturation, contrast, brightness = numpy.random.uniform(0.75, 1.25, 3)
+    gains = brightness * numpy.random.uniform(1 - maximum_tint, 1 + maximum_tint, (3, 1))
+    mixing = contrast * (saturation * numpy.eye(3) + (1 - saturation) / 3)
+    offsets = numpy.full((3, 1), (1 - contrast) * MEAN_LEVEL)
+    return image.convert("RGB", tuple((gains * numpy.hstack([mixing, offsets])).flatten()))
 
 
-def jitter_colours(images: torch.Tensor) -> torch.Tensor:
-    count = len(images)
-    saturation, contrast, brightness = (sample_uniform(count, 0.72, 1.28).view(-1, 1, 1, 1) for _ in range(3))
-    channel_gains = sample_uniform(count * 3, 0.94, 1.06).view(-1, 3, 1, 1)
-    grey = images.mean(dim=1, keepdim=True)
-    mean = grey.mean(dim=(2, 3), keepdim=True)
-    return images.sub_(grey).mul_(saturation).add_(grey - mean).mul_(contrast).add_(mean).mul_(brightness * channel_gains).clamp_(0, 1)
+def augment_image(image: Image.Image, size: int, is_unrelated: bool) -> Image.Image:
+    """Any part of an unrelated photo is unrelated in any colour, so those few photos vary more."""
+    minimum_area, maximum_tint = (0.08, 0.3) if is_unrelated else (0.35, 0.05)
+    return jitter_colours(crop_randomly(image, size, minimum_area), maximum_tint)
 
 
 def apply_cutmix(images: torch.Tensor, subjects: torch.Tensor) -> tuple[torch.Tensor, float]:
@@ -46,15 +50,8 @@ def apply_cutmix(images: torch.Tensor, subjects: torch.Tensor) -> tuple[torch.Te
         indexes = (subjects == subject).nonzero().flatten()
         source_indexes[indexes] = indexes[torch.randperm(len(indexes))]
     size = images.size(-1)
-    patch_size = int(size * sample_uniform(1, 0.3, 0.7).item())
+    patch_size = int(size * random.uniform(0.3, 0.7))
     top, left = torch.randint(size - patch_size + 1, (2,)).tolist()
     rows, columns = slice(top, top + patch_size), slice(left, left + patch_size)
     images[:, :, rows, columns] = images[source_indexes, :, rows, columns]
     return source_indexes, (patch_size / size) ** 2
-
-
-def shuffle_channels(images: torch.Tensor, is_selected: torch.Tensor) -> torch.Tensor:
-    """Permutes the colour channels of the selected images, in place."""
-    for index in is_selected.nonzero().flatten():
-        images[index] = images[index, torch.randperm(3)]
-    return images

@@ -33,17 +33,14 @@ def list_photos(photo_directory: Path, excluded_datasets: list[str]) -> list[Pho
     return photos
 
 
+def load_images(photos: list[Photo]) -> list[Image.Image]:
+    return [Image.open(photo.path).convert("RGB") for photo in photos]
+
+
 def stack_images(images: list[Image.Image]) -> torch.Tensor:
-    return torch.from_numpy(numpy.stack([numpy.asarray(image) for image in images])).permute(0, 3, 1, 2)
-
-
-def load_stretched_images(photos: list[Photo], size: int) -> tuple[torch.Tensor, torch.Tensor]:
-    """Returns whole images stretched to `size` x `size` as uint8, and their original aspect ratios."""
-    images = [Image.open(photo.path).convert("RGB") for photo in photos]
-    aspect_ratios = torch.tensor([image.width / image.height for image in images])
-    return stack_images([image.resize((size, size), Image.LANCZOS) for image in images]).contiguous(), aspect_ratios
+    """Returns an NCHW tensor in channels-last memory order, with values from 0 to 1."""
+    return torch.from_numpy(numpy.stack([numpy.asarray(image) for image in images])).permute(0, 3, 1, 2).float().div_(255)
 
 
 def load_centre_squares(photos: list[Photo], size: int) -> torch.Tensor:
-    images = [ImageOps.fit(Image.open(photo.path).convert("RGB"), (size, size), Image.LANCZOS) for photo in photos]
-    return stack_images(images).float() / 255
+    return stack_images([ImageOps.fit(image, (size, size), Image.LANCZOS) for image in load_images(photos)])

@@ -2,36 +2,37 @@
 
 import argparse
 import json
+import random
 import time
-from collections import Counter
 from pathlib import Path
 
+import numpy
 import torch
+from torch import nn
 from torch.nn import functional
 
-from augmentation import apply_cutmix, crop_randomly, jitter_colours, shuffle_channels
-from labels import LABELS_BY_HEAD, NO_LABEL, SUBJECTS
+from augmentation import apply_cutmix, augment_image
+from labels import LABELS_BY_HEAD, NO_LABEL
 from muon import Muon
-from network import PlantNetwork
-from photos import Photo, list_photos, load_centre_squares, load_stretched_images
+from network import EMBEDDING_SIZE, PlantNetwork
+from photos import Photo, list_photos, load_centre_squares, load_images, stack_images
 
 BATCH_SIZE = 128
 INFERENCE_SIZE = 128
-EPOCH_SHARE_BY_IMAGE_SIZE = {64: 0.4, 96: 0.35, 128: 0.25}
+EPOCH_SHARE_BY_IMAGE_SIZE = {64: 0.25, 96: 0.5, 128: 0.25}
 WARM_UP_SHARE = 0.05
-CUTMIX_PROBABILITY = 0.4
+CUTMIX_PROBABILITY = 0.55
 COMMON_GARDEN_PESTS = ["aphid", "caterpillar", "slug", "spider-mite"]
-COMMON_GARDEN_PEST_WEIGHT = 1.5
-UNRELATED_VIEW_COUNT = 16
-FINE_TUNING_STEP_COUNT = 800
+COMMON_GARDEN_PEST_WEIGHT = 1.3
+SAMPLING_WEIGHT_BY_DATASET = {"plantdoc": 1.6, "beans": 0.5, "pests12": 1, "farm_insects": 1.2, "negatives": 4}
+UNRELATED_SUBJECT_INDEX = LABELS_BY_HEAD["subject"].index("other")
 
 
 def get_sampling_weights(photos: list[Photo]) -> torch.Tensor:
-    """Partly balances the classes, and samples common garden pests more often."""
-    class_sizes = Counter(photo.label_indexes for photo in photos)
+    """Samples small or varied datasets, and common garden pests, more often."""
     common_indexes = {LABELS_BY_HEAD["creature"].index(label) for label in COMMON_GARDEN_PESTS}
     return torch.tensor([
-        class_sizes[photo.label_indexes] ** -0.3 * (COMMON_GARDEN_PEST_WEIGHT if photo.label_indexes[2] in common_indexes else 1)
+        SAMPLING_WEIGHT_BY_DATASET[photo.path.parents[2].name] * (COMMON_GARDEN_PEST_WEIGHT if photo.label_indexes[2] in common_indexes else 1)
         for photo in photos
     ])
 
@@ -43,19 +44,24 @@ def calculate_loss(head_logits: tuple[torch.Tensor, ...], labels: torch.Tensor) 
     ) / len(labels)
 
 
-def calculate_batch_loss(network: PlantNetwork, images: torch.Tensor, labels: torch.Tensor) -> torch.Tensor:
+def calculate_batch_loss(network: PlantNetwork, class_head: nn.Linear, images: torch.Tensor, labels: torch.Tensor) -> torch.Tensor:
     source_indexes, patch_share = torch.arange(len(labels)), 0.0
     if torch.rand(1) < CUTMIX_PROBABILITY:
         source_indexes, patch_share = apply_cutmix(images, labels[:, 0])
-    head_logits = network(images.contiguous(memory_format=torch.channels_last))
+    embedding = network.embed_images(images)
+    head_logits = tuple(head(embedding) for head in [*network.heads, class_head])
     return (1 - patch_share) * calculate_loss(head_logits, labels) + patch_share * calculate_loss(head_logits, labels[source_indexes])
 
 
-def train_network(photos: list[Photo], epoch_count: int) -> PlantNetwork:
-    network = PlantNetwork().to(memory_format=torch.channels_last)
+def train_network(network: PlantNetwork, photos: list[Photo], epoch_count: int) -> None:
+    network.to(memory_format=torch.channels_last)
+    # An auxiliary head, which is not exported, learns the datasets' own classes. Those also name the crop.
+    class_names = sorted({photo.path.parent.name for photo in photos})
+    class_head = nn.Linear(EMBEDDING_SIZE, len(class_names))
+    weights = [*network.parameters(), *class_head.parameters()]
     optimizers = [
-        Muon([weight for weight in network.parameters() if weight.ndim == 4], lr=0.06, momentum=0.9, weight_decay=0.02),
-        torch.optim.AdamW([weight for weight in network.parameters() if weight.ndim != 4], lr=0.004, weight_decay=0.01),
+        Muon([weight for weight in weights if weight.ndim == 4], lr=0.04, momentum=0.9, weight_decay=0.03),
+        torch.optim.AdamW([weight for weight in weights if weight.ndim != 4], lr=0.003, weight_decay=0.01),
     ]
     step_count = epoch_count * len(photos) // BATCH_SIZE
 
@@ -63,15 +69,16 @@ def train_network(photos: list[Photo], epoch_count: int) -> PlantNetwork:
         return min((step + 1) / (step_count * WARM_UP_SHARE), (1 - step / step_count) / (1 - WARM_UP_SHARE))
 
     schedulers = [torch.optim.lr_scheduler.LambdaLR(optimizer, get_rate_factor) for optimizer in optimizers]
-    labels = torch.tensor([photo.label_indexes for photo in photos])
+    labels = torch.tensor([(*photo.label_indexes, class_names.index(photo.path.parent.name)) for photo in photos])
     sampling_weights = get_sampling_weights(photos)
+    images = load_images(photos)
+    is_unrelated = [photo.label_indexes[0] == UNRELATED_SUBJECT_INDEX for photo in photos]
     start_time = time.time()
     for image_size, epoch_share in EPOCH_SHARE_BY_IMAGE_SIZE.items():
-        images, aspect_ratios = load_stretched_images(photos, image_size * 3 // 2)
         for step in range(int(step_count * epoch_share)):
             indexes = torch.multinomial(sampling_weights, BATCH_SIZE)
-            batch = jitter_colours(crop_randomly(images[indexes], aspect_ratios[indexes], image_size))
-            loss = calculate_batch_loss(network, batch, labels[indexes])
+            batch = stack_images([augment_image(images[index], image_size, is_unrelated[index]) for index in indexes.tolist()])
+            loss = calculate_batch_loss(network, class_head, batch, labels[indexes])
             network.zero_grad()
             loss.backward()
             for optimizer, scheduler in zip(optimizers, schedulers):
@@ -79,40 +86,7 @@ def train_network(photos: list[Photo], epoch_count: int) -> PlantNetwork:
                 scheduler.step()
             if step % 100 == 0:
                 print(f"size {image_size} step {step} loss {loss.item():.3f} {time.time() - start_time:.0f} s", flush=True)
-    return network.eval()
-
-
-@torch.no_grad()
-def embed_views(network: PlantNetwork, photos: list[Photo]) -> tuple[torch.Tensor, torch.Tensor]:
-    """Returns the embeddings and labels of one augmented view of each photo, and of several of each unrelated photo."""
-    images, aspect_ratios = load_stretched_images(photos, INFERENCE_SIZE * 3 // 2)
-    labels = torch.tensor([photo.label_indexes for photo in photos])
-    is_unrelated = labels[:, 0] == SUBJECTS.index("other")
-    view_indexes = torch.repeat_interleave(torch.where(is_unrelated, UNRELATED_VIEW_COUNT, 1))
-    embeddings = []
-    for indexes in view_indexes.split(BATCH_SIZE):
-        batch = jitter_colours(crop_randomly(images[indexes], aspect_ratios[indexes], INFERENCE_SIZE))
-        batch = shuffle_channels(batch, is_unrelated[indexes] & (torch.rand(len(indexes)) < 0.5))
-        embeddings.append(network.embed_images(batch.contiguous(memory_format=torch.channels_last)))
-    return torch.cat(embeddings), labels[view_indexes]
-
-
-def fine_tune_heads(network: PlantNetwork, photos: list[Photo]) -> None:
-    """Refits the heads on the frozen backbone, without class balancing and with more unrelated photos."""
-    embeddings, labels = embed_views(network, photos)
-    optimizer = torch.optim.AdamW(network.heads.parameters(), lr=0.002, weight_decay=0.01)
-    scheduler = torch.optim.lr_scheduler.LinearLR(optimizer, 1, 0, FINE_TUNING_STEP_COUNT)
-    for indexes in torch.randint(len(labels), (FINE_TUNING_STEP_COUNT, BATCH_SIZE)):
-        optimizer.zero_grad()
-        calculate_loss(tuple(head(embeddings[indexes]) for head in network.heads), labels[indexes]).backward()
-        optimizer.step()
-        scheduler.step()
-
-
-def load_network(checkpoint_path: Path) -> PlantNetwork:
-    network = PlantNetwork().to(memory_format=torch.channels_last)
-    network.load_state_dict(torch.load(checkpoint_path))
-    return network.eval()
+    network.eval()
 
 
 @torch.no_grad()
@@ -147,21 +121,20 @@ def main() -> None:
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("photo_directory", type=Path, help="holds <dataset>/train/<class>/")
     parser.add_argument("output_directory", type=Path)
-    parser.add_argument("--epochs", type=int, default=140)
-    parser.add_argument("--checkpoint", type=Path, help="the checkpoint.pt of an earlier run; only the heads are then trained")
+    parser.add_argument("--epochs", type=int, default=220)
+    parser.add_argument("--checkpoint", type=Path, help="continues from the checkpoint.pt of an earlier run")
     parser.add_argument("--exclude", action="append", default=[], metavar="DATASET")
     arguments = parser.parse_args()
 
-    torch.manual_seed(0)
+    for set_seed in (random.seed, numpy.random.seed, torch.manual_seed):
+        set_seed(0)
     arguments.output_directory.mkdir(parents=True, exist_ok=True)
     photos = list_photos(arguments.photo_directory, arguments.exclude)
-    training_photos = [photo for photo in photos if not photo.is_holdout]
-    network = load_network(arguments.checkpoint) if arguments.checkpoint else train_network(training_photos, arguments.epochs)
+    network = PlantNetwork()
+    if arguments.checkpoint:
+        network.load_state_dict(torch.load(arguments.checkpoint))
+    train_network(network, [photo for photo in photos if not photo.is_holdout], arguments.epochs)
     torch.save(network.state_dict(), arguments.output_directory / "checkpoint.pt")
-
-    # Seeding again makes the fine-tuning the same with and without --checkpoint.
-    torch.manual_seed(0)
-    fine_tune_heads(network, training_photos)
     calibrate_heads(network, [photo for photo in photos if photo.is_holdout])
     export_network(network, arguments.output_directory)
 

@@ -5,7 +5,7 @@ import { CHANNEL_COUNT, resizeSquare, type SquareImage } from './squareImage';
 
 // These values are tuned on the holdout. See docs/photo-analysis.md.
 const INPUT_SIDE_PIXELS = 128;
-const MINIMUM_SUBJECT_CONFIDENCE = 0.8;
+const MINIMUM_CONFIDENCE_BY_SUBJECT = { leaf: 0.8, creature: 0.95 };
 const CONDITION_TEMPERATURE = 1.1;
 
 const VIEW_COUNT = 2;
@@ -56,6 +56,6 @@ export async function classifyImage(image: SquareImage): Promise<Classification>
 
 export function hasSubject({ subjects }: Classification, subject: 'leaf' | 'creature'): boolean {
   return subjects.some(
-    ({ code, confidence }) => code === subject && confidence >= MINIMUM_SUBJECT_CONFIDENCE,
+    ({ code, confidence }) => code === subject && confidence >= MINIMUM_CONFIDENCE_BY_SUBJECT[subject],
   );
 }
